@@ -1,0 +1,61 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { ServerConfig } from './config';
+import { connectDatabase } from './database/connection';
+import { startSocketServer } from './features/sync/socket-server';
+import { createHttpApp } from './http/create-http-app';
+import { importSigningKey } from './http/tokens';
+import { startJobRunner } from './jobs/job-runner';
+import { JOBS, ROUTES } from './registry';
+import type { ServerAdapters, Services } from './services';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+// Longer than the 60 s idle timeout of common proxies, so the proxy closes an idle connection first.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+export type RunningServer = {
+  url: string;
+  httpServer: http.Server;
+  services: Services;
+  startJobs(): Promise<void>;
+  /** Stops accepting connections and waits for running requests and jobs. */
+  close(): Promise<void>;
+};
+
+/** Starts listening. The database must already be migrated. */
+export async function createServer(config: ServerConfig, adapters: ServerAdapters): Promise<RunningServer> {
+  const signingKey = await importSigningKey(config.jwtSecret);
+  const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
+  await once(httpServer.listen(config.port, config.host), 'listening');
+  const url = `http://${config.host}:${(httpServer.address() as AddressInfo).port}`;
+
+  const services: Services = {
+    ...adapters,
+    ...connectDatabase(config.databaseUrl, adapters.logger),
+    config: { ...config, publicUrl: config.publicUrl ?? url },
+    signingKey,
+  };
+  const handleRequest = createHttpApp(services, ROUTES).callback();
+  httpServer.on('request', (request, response) => void handleRequest(request, response));
+  const stopSocketServer = await startSocketServer(services, httpServer);
+  let stopJobRunner: (() => Promise<void>) | undefined;
+
+  return {
+    url,
+    httpServer,
+    services,
+    async startJobs() {
+      stopJobRunner = await startJobRunner(services, JOBS);
+    },
+    async close() {
+      const shutdownTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      // A keep-alive connection becomes idle only when its running request ends.
+      const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 50);
+      await Promise.all([once(httpServer.close(), 'close'), stopSocketServer(), stopJobRunner?.()]);
+      clearTimeout(shutdownTimer);
+      clearInterval(idleTimer);
+      await services.pool.end();
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import { sql } from 'kysely';
+import { definePublicRoute, type Route } from '../../http/route';
+
+export const healthRoutes: Route[] = [
+  definePublicRoute({
+    method: 'GET',
+    path: '/health',
+    summary: 'Check that the process can reach the database',
+    async handle({ services }) {
+      await sql`select 1`.execute(services.database);
+      return { status: 'ok' };
+    },
+  }),
+];

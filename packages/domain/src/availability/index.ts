@@ -1,0 +1,3 @@
+export * from './availability';
+export * from './free-intervals';
+export * from './free-starts';

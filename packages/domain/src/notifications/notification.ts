@@ -1,0 +1,17 @@
+import type { Instant } from '../time';
+
+export type NotificationKind = 'reminder' | 'package_expiring' | 'approval' | 'upload' | 'operational';
+export type NotificationTargetType = 'session' | 'package' | 'student' | 'video';
+
+export type Notification = {
+  id: string;
+  kind: NotificationKind;
+  title: string;
+  body: string;
+  targetType: NotificationTargetType | null;
+  targetId: string | null;
+  read: boolean;
+  createdAt: Instant;
+};
+
+export type NotificationContent = Pick<Notification, 'kind' | 'title' | 'body' | 'targetType' | 'targetId'>;

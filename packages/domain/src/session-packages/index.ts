@@ -1,0 +1,3 @@
+export * from './credits';
+export * from './session-package';
+export * from './transitions';

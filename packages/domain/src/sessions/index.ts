@@ -1,0 +1,4 @@
+export * from './booking';
+export * from './overlap';
+export * from './session';
+export * from './status';

@@ -1,0 +1,3 @@
+export * from './protocol';
+export * from './row-changes';
+export * from './tables';

@@ -1,0 +1,26 @@
+import type { Professional } from '../accounts';
+import type { RowsByTable, TableName } from './tables';
+
+export type RowReference = { table: TableName; id: string };
+
+export type PullResponse = {
+  cursor: string;
+  version: number;
+  hasMore: boolean;
+  professional: Professional;
+  rows: RowsByTable;
+  deletions: RowReference[];
+};
+
+/** Another client's earlier edit that a write replaced. `overwrittenFields` holds the replaced values. */
+export type OverwrittenEdit = RowReference & { overwrittenFields: Record<string, unknown> };
+
+export type WriteResponse = { version: number; overwrittenEdits?: OverwrittenEdit[] };
+
+export type ErrorBody = { code: string; message: string; details: Record<string, unknown> };
+
+export type ClientSocketMessage = { type: 'authenticate'; accessToken: string };
+export type ServerSocketMessage = { type: 'version_changed'; version: number };
+
+export const SOCKET_PATH = '/v1/socket';
+export const SOCKET_CLOSE_CODES = { unauthenticated: 4401, notApproved: 4403 } as const;

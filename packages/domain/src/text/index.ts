@@ -1,0 +1,4 @@
+export * from './compare-strings';
+export * from './format-count';
+export * from './search';
+export * from './validation';

@@ -1,0 +1,5 @@
+export * from './calendar';
+export * from './formatting';
+export * from './instants';
+export * from './intervals';
+export * from './local-time';

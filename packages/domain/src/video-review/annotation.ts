@@ -1,0 +1,1 @@
+export type Annotation = { id: string; videoId: string; atSeconds: number; text: string };
