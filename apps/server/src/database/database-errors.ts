@@ -2,7 +2,15 @@ import { DatabaseError } from 'pg';
 
 // SQLSTATE classes: connection exception, insufficient resources, operator intervention.
 const UNAVAILABLE_STATE_PATTERN = /^(08|53|57P)/;
-const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT', 'ENOTFOUND', 'EAI_AGAIN', 'EHOSTUNREACH'];
+const SOCKET_ERROR_CODES = [
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EPIPE',
+  'ETIMEDOUT',
+  'ENOTFOUND',
+  'EAI_AGAIN',
+  'EHOSTUNREACH',
+];
 // pg reports a lost connection and a pool timeout as plain errors without a code.
 const UNAVAILABLE_MESSAGE_PATTERN = /^Connection terminated|is not queryable$|^timeout exceeded when trying to connect/;
 

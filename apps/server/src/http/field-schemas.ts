@@ -18,7 +18,10 @@ export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const idListSchema = z.array(idSchema).max(LIMITS.maxBatchSize);
 
-export const nameSchema = z.string().trim().refine(isValidName, `must be 1 to ${LIMITS.maxNameLength} valid characters`);
+export const nameSchema = z
+  .string()
+  .trim()
+  .refine(isValidName, `must be 1 to ${LIMITS.maxNameLength} valid characters`);
 
 export function createTextSchema(maxLength: number): z.ZodString {
   return z

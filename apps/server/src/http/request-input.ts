@@ -1,5 +1,6 @@
 import { bodyParser } from '@koa/bodyparser';
 import type { RouterContext } from '@koa/router';
+import { createInvalidInputError } from '@tutor/domain';
 import type { z } from 'zod';
 import { ApiError } from './api-error';
 import { parseInput } from './parse-input';
@@ -24,10 +25,7 @@ export function createInputReader<Params, Query, Body>(
     jsonLimit: maxBodySizeBytes,
     formLimit: maxBodySizeBytes,
     onError(error) {
-      // The parser's own message quotes the body.
-      throw 'status' in error && error.status === 413
-        ? new ApiError(413, 'body_too_large', `body must be at most ${maxBodySizeBytes} bytes`)
-        : new ApiError(400, 'invalid_input', 'body must be a JSON object');
+      throw createBodyError(error, maxBodySizeBytes, 'a JSON object');
     },
   });
   return async (ctx) => {
@@ -38,4 +36,11 @@ export function createInputReader<Params, Query, Body>(
       body: body && parseInput(body, ctx.request.body, 'body'),
     } as RouteInput<Params, Query, Body>;
   };
+}
+
+/** Replaces the error of a body reader, whose own message can quote the body. */
+export function createBodyError(error: Error, maxSizeBytes: number, expectedContent: string): Error {
+  return 'status' in error && error.status === 413
+    ? new ApiError(413, 'body_too_large', `body must be at most ${maxSizeBytes} bytes`)
+    : createInvalidInputError('body', `must be ${expectedContent}`);
 }

@@ -12,7 +12,12 @@ type CreateSessionParameters = {
   seriesId?: string;
 };
 
-export function createSession({ input, sessionPackage, nearbySessions, seriesId }: CreateSessionParameters): RowChange[] {
+export function createSession({
+  input,
+  sessionPackage,
+  nearbySessions,
+  seriesId,
+}: CreateSessionParameters): RowChange[] {
   const session: Session = {
     id: input.id,
     studentId: input.studentId,

@@ -35,6 +35,10 @@ export function deleteRow(table: TableName, id: string): RowChange[] {
   return [{ type: 'delete', table, id }];
 }
 
+export function getChangedRowId(change: RowChange): string {
+  return change.type === 'insert' ? change.row.id : change.id;
+}
+
 /** Returns the entries of `fields` that are defined and differ from `original`. */
 export function getChangedFields<Fields extends object>(original: NoInfer<Fields>, fields: Fields): Partial<Fields> {
   const changedFields: Partial<Fields> = {};

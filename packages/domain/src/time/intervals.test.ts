@@ -5,6 +5,7 @@ import { createLocalTime } from './local-time';
 const timeArbitrary = fc.integer({ min: 0, max: 48 }).map((halfHourCount) => createLocalTime(halfHourCount * 30));
 const intervalsArbitrary = fc.array(fc.record({ start: timeArbitrary, end: timeArbitrary }));
 const coversTime = (intervals, time) => intervals.some(({ start, end }) => start <= time && time < end);
+const remainsCovered = (intervals, exclusions, time) => coversTime(intervals, time) && !coversTime(exclusions, time);
 
 test('joins adjacent intervals', () => {
   const intervals = [
@@ -18,7 +19,7 @@ test('joins adjacent intervals', () => {
 test('a difference covers exactly the times that are included and not excluded', () => {
   const property = fc.property(intervalsArbitrary, intervalsArbitrary, timeArbitrary, (intervals, exclusions, time) => {
     expect(coversTime(subtractIntervals(intervals, exclusions), time)).toBe(
-      coversTime(intervals, time) && !coversTime(exclusions, time),
+      remainsCovered(intervals, exclusions, time),
     );
   });
 

@@ -37,7 +37,11 @@ export async function setAccountStatus(
   statusReason: string | null = null,
 ): Promise<void> {
   await runWriteTransaction(services, { professionalId }, async ({ database }) => {
-    await database.updateTable('professionals').set({ status, statusReason }).where('id', '=', professionalId).execute();
+    await database
+      .updateTable('professionals')
+      .set({ status, statusReason })
+      .where('id', '=', professionalId)
+      .execute();
     await publishAccountEvent(database, { type: 'access_changed', professionalId });
   });
 }

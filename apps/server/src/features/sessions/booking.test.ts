@@ -28,7 +28,10 @@ test('accepts one of two concurrent overlapping bookings', async () => {
   const firstBody = await buildSessionBody(client, { startsAt: '2027-01-12T10:00:00Z' });
   const secondBody = await buildSessionBody(client, { startsAt: '2027-01-12T10:30:00Z' });
 
-  const responses = await Promise.all([client.post('/v1/sessions', firstBody), client.post('/v1/sessions', secondBody)]);
+  const responses = await Promise.all([
+    client.post('/v1/sessions', firstBody),
+    client.post('/v1/sessions', secondBody),
+  ]);
 
   expect(responses.map(({ status }) => status).sort()).toEqual([201, 409]);
 });

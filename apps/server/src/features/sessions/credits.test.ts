@@ -63,5 +63,7 @@ test('relinking a completed session moves its credit', async () => {
 
   await client.patch(`/v1/sessions/${session.id}`, { packageId: nextPackage.id });
 
-  expect([await fetchUsedSessions(client, previousPackage), await fetchUsedSessions(client, nextPackage)]).toEqual([0, 1]);
+  expect([await fetchUsedSessions(client, previousPackage), await fetchUsedSessions(client, nextPackage)]).toEqual([
+    0, 1,
+  ]);
 });

@@ -1,4 +1,10 @@
-import { getOverlapSearchRange, getSessionInterval, type Interval, type Session, type SessionTiming } from '@tutor/domain';
+import {
+  getOverlapSearchRange,
+  getSessionInterval,
+  type Interval,
+  type Session,
+  type SessionTiming,
+} from '@tutor/domain';
 import { sql } from 'kysely';
 import { selectRows } from '../../database/read-rows';
 import type { AccountScope } from '../../database/schema';

@@ -13,7 +13,9 @@ export const sessionDetailsSchema = overlapConfirmationSchema.extend({
   packageId: idSchema.nullish(),
 });
 
-export const createSessionSchema = sessionDetailsSchema.extend({ id: idSchema }) satisfies z.ZodType<CreateSessionInput>;
+export const createSessionSchema = sessionDetailsSchema.extend({
+  id: idSchema,
+}) satisfies z.ZodType<CreateSessionInput>;
 export const updateSessionSchema = sessionDetailsSchema.partial() satisfies z.ZodType<UpdateSessionInput>;
 
 const reasonSchema = lineSchema.min(1);

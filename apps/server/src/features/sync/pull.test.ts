@@ -13,7 +13,10 @@ function commitChanges({ professionalId }, changes) {
 
 function commitStudents(client, studentCount) {
   const inputs = Array.from({ length: studentCount }, () => ({ id: randomUUID(), name: 'Mia' }));
-  return commitChanges(client, inputs.flatMap((input) => domain.createStudent({ input, now: server.clock.getNow() })));
+  return commitChanges(
+    client,
+    inputs.flatMap((input) => domain.createStudent({ input, now: server.clock.getNow() })),
+  );
 }
 
 async function pullPage(client, cursor = '') {

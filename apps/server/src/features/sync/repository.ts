@@ -32,7 +32,10 @@ export async function findPage(
   return { changedTables, isFull: rowCount >= PAGE_ROW_COUNT };
 }
 
-export function listDeletions({ database, professionalId }: AccountScope, range: VersionRange): Promise<RowReference[]> {
+export function listDeletions(
+  { database, professionalId }: AccountScope,
+  range: VersionRange,
+): Promise<RowReference[]> {
   return database
     .selectFrom('deletedRows')
     .select(['tableName as table', 'rowId as id'])

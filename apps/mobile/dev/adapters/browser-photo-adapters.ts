@@ -1,0 +1,5 @@
+import type { PhotoAdapters } from '../../src/adapters/photo/photo-adapters';
+
+export function createBrowserPhotoAdapters(): PhotoAdapters {
+  return {};
+}

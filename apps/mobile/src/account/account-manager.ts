@@ -1,0 +1,160 @@
+import type { AuthTokens, Professional } from '@tutor/domain';
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import type { CoreAdapters } from '../adapters/core/core-adapters';
+import { createAccountClient, type AccountClient } from '../api/account-client';
+import { createHttpClient, type HttpClient } from '../api/http-client';
+import type { MutationDefinition } from '../sync/mutation';
+import { eraseReplica } from '../sync/replica-cache';
+import { startSyncEngine, type SyncEngine } from '../sync/sync-engine';
+import { resolveTimeZone } from './resolve-time-zone';
+import { AccountStorage, type StoredAccount } from './account-storage';
+
+export type Account = {
+  professional: Professional;
+  /** `professional.timezone` under a name that this device knows. */
+  timeZone: string;
+  client: AccountClient;
+  /** Runs exactly while the account is approved. */
+  syncEngine: SyncEngine | null;
+};
+
+export type AuthState = { isRestoring: boolean; account: Account | null };
+
+/** Owns the signed-in account: its tokens, its cached profile and the lifetime of its sync engine. */
+export class AccountManager {
+  readonly authStore = createStore<AuthState>(() => ({ isRestoring: true, account: null }));
+  readonly httpClient: HttpClient;
+  private readonly adapters: CoreAdapters;
+  private readonly definitions: readonly MutationDefinition<unknown>[];
+  private readonly accountStorage: AccountStorage;
+  private readonly runSerially = pLimit(1);
+
+  constructor(adapters: CoreAdapters, definitions: readonly MutationDefinition<unknown>[]) {
+    this.adapters = adapters;
+    this.definitions = definitions;
+    this.accountStorage = new AccountStorage(adapters);
+    this.httpClient = createHttpClient(adapters.apiUrl, adapters.network);
+  }
+
+  /** Opens the stored account with its cached status, without a request. */
+  restoreAccount(): Promise<void> {
+    return this.runSerially(async () => {
+      try {
+        const storedAccount = await this.accountStorage.loadAccount();
+        if (storedAccount) await this.openAccount(storedAccount);
+      } finally {
+        this.authStore.setState({ isRestoring: false });
+      }
+    });
+  }
+
+  /** Stops syncing without signing out, for when the app's root unmounts. */
+  closeAccount(): Promise<void> {
+    return this.runSerially(() => {
+      this.authStore.getState().account?.syncEngine?.stopEngine();
+      this.authStore.setState({ isRestoring: true, account: null });
+    });
+  }
+
+  async signIn({ accessToken, refreshToken }: AuthTokens): Promise<void> {
+    const headers = { Authorization: `Bearer ${accessToken}` };
+    const professional = await this.httpClient.sendRequest<Professional>({ method: 'GET', path: '/v1/me', headers });
+    await this.runSerially(async () => {
+      await this.accountStorage.saveAccount({ professional, refreshToken });
+      await this.openAccount({ professional, refreshToken }, accessToken);
+    });
+  }
+
+  /** Erases the replica and keeps the account's unsent work. Offline, the token is revoked at the next check. */
+  async signOut(client = this.authStore.getState().account?.client): Promise<void> {
+    await this.runForClient(client, async ({ professional, syncEngine }) => {
+      await this.accountStorage.clearAccount();
+      syncEngine?.stopEngine();
+      this.authStore.setState({ account: null });
+      await eraseReplica(this.adapters.storage, professional.id);
+    });
+    void this.checkWithServer();
+  }
+
+  /** Checks the status, syncs and revokes signed-out tokens. Never rejects: the next call repeats what failed. */
+  async checkWithServer(): Promise<void> {
+    await Promise.allSettled([this.refreshAccount(), this.revokeSignedOutTokens()]);
+  }
+
+  /** Reads the profile and status again. An approved account receives them with its pull. */
+  async refreshAccount(): Promise<void> {
+    const { account } = this.authStore.getState();
+    if (!account) return;
+    const { client, syncEngine } = account;
+    if (syncEngine) return syncEngine.runSync();
+    await this.updateProfessional(client, await client.sendRequest<Professional>({ method: 'GET', path: '/v1/me' }));
+  }
+
+  private async revokeSignedOutTokens(): Promise<void> {
+    for (const refreshToken of await this.accountStorage.listSignedOutTokens()) {
+      await this.httpClient.sendRequest({ method: 'POST', path: '/v1/auth/sign-out', body: { refreshToken } });
+      await this.accountStorage.removeSignedOutToken(refreshToken);
+    }
+  }
+
+  private async openAccount({ professional, refreshToken }: StoredAccount, accessToken?: string): Promise<void> {
+    const client: AccountClient = createAccountClient({
+      httpClient: this.httpClient,
+      refreshToken,
+      accessToken,
+      onRefreshRefused: () => this.signOut(client),
+      onStatusRefused: (statusFields) => this.updateProfessional(client, statusFields),
+    });
+    await this.setAccount(client, professional, null);
+  }
+
+  private updateProfessional(client: AccountClient, fields: Partial<Professional>): Promise<void> {
+    return this.runForClient(client, async (account) => {
+      const professional = { ...account.professional, ...fields };
+      if (JSON.stringify(professional) === JSON.stringify(account.professional)) return;
+      await this.setAccount(client, professional, account.syncEngine);
+      await this.accountStorage.saveProfessional(professional);
+    });
+  }
+
+  private async setAccount(
+    client: AccountClient,
+    professional: Professional,
+    runningEngine: SyncEngine | null,
+  ): Promise<void> {
+    const timeZone = resolveTimeZone(professional.timezone);
+    if (professional.status === 'approved') {
+      const syncEngine = runningEngine ?? (await this.startEngine(client, professional.id, timeZone));
+      this.authStore.setState({ account: { professional, timeZone, client, syncEngine } });
+    } else {
+      runningEngine?.stopEngine();
+      this.authStore.setState({ account: { professional, timeZone, client, syncEngine: null } });
+      await eraseReplica(this.adapters.storage, professional.id);
+    }
+  }
+
+  private async startEngine(
+    client: AccountClient,
+    professionalId: string,
+    initialTimeZone: string,
+  ): Promise<SyncEngine> {
+    return startSyncEngine({
+      adapters: this.adapters,
+      client,
+      clientId: await this.accountStorage.loadClientId(),
+      professionalId,
+      definitions: this.definitions,
+      getTimeZone: () => this.authStore.getState().account?.timeZone ?? initialTimeZone,
+      onProfessional: (professional) => this.updateProfessional(client, professional),
+    });
+  }
+
+  /** Runs `task` unless `client` belongs to an earlier sign-in, whose late responses must change nothing. */
+  private runForClient(client: AccountClient | undefined, task: (account: Account) => Promise<void>): Promise<void> {
+    return this.runSerially(async () => {
+      const { account } = this.authStore.getState();
+      if (account && account.client === client) await task(account);
+    });
+  }
+}

@@ -1,0 +1,32 @@
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { getCalendars, getLocales } from 'expo-localization';
+import { Linking, Share } from 'react-native';
+import type { Device } from './core-adapters';
+
+export const nativeDevice: Device = {
+  generateId: randomUUID,
+  getRegionalSettings() {
+    const [calendar] = getCalendars();
+    const [locale] = getLocales();
+    return {
+      timeZone: calendar.timeZone ?? 'UTC',
+      uses24HourClock: calendar.uses24hourClock ?? false,
+      // expo-localization numbers Sunday as 1.
+      firstWeekday: (calendar.firstWeekday ?? 2) - 1,
+      currency: locale.currencyCode ?? 'USD',
+    };
+  },
+  async openUrl(url) {
+    await Linking.openURL(url);
+  },
+  openSettings: () => Linking.openSettings(),
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+  async copyText(text) {
+    await setStringAsync(text);
+  },
+  playSuccessHaptic: () => void notificationAsync(NotificationFeedbackType.Success),
+};

@@ -1,0 +1,3 @@
+import type { Clock } from './core-adapters';
+
+export const systemClock: Clock = { getNow: () => new Date().toISOString() };

@@ -1,0 +1,5 @@
+import type { PhotoAdapters } from './photo-adapters';
+
+export function createNativePhotoAdapters(): PhotoAdapters {
+  return {};
+}

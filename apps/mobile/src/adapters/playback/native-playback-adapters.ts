@@ -1,0 +1,5 @@
+import type { PlaybackAdapters } from './playback-adapters';
+
+export function createNativePlaybackAdapters(): PlaybackAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PushAdapters } from './push-adapters';
+
+export function createNativePushAdapters(): PushAdapters {
+  return {};
+}

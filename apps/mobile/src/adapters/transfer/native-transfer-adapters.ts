@@ -1,0 +1,5 @@
+import type { TransferAdapters } from './transfer-adapters';
+
+export function createNativeTransferAdapters(): TransferAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { VideoAdapters } from './video-adapters';
+
+export function createNativeVideoAdapters(): VideoAdapters {
+  return {};
+}

@@ -1,0 +1,2 @@
+export { ErrorScreen as ErrorBoundary } from '../navigation/error-screen';
+export { RootLayout as default } from '../navigation/root-layout';

@@ -1,0 +1,1 @@
+export { ApprovalLayout as default } from '../../navigation/stack-layout';

@@ -1,0 +1,1 @@
+export { ApprovalGateScreen as default } from '../../features/approval/approval-gate-screen';

@@ -1,0 +1,3 @@
+import type { MutationDefinition } from '../../sync/mutation';
+
+export const sessionRecordMutations: MutationDefinition<unknown>[] = [];

@@ -1,0 +1,89 @@
+import type { ErrorBody, WriteResponse } from '@tutor/domain';
+import type { PendingMutation, QueueState } from './mutation';
+
+const UUID_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
+
+export function listUnsentMutations(state: QueueState): PendingMutation[] {
+  return state.pendingMutations.filter(({ confirmedVersion }) => confirmedVersion === null);
+}
+
+/** When `mutation` replaces a rejected entry, that entry's dependents follow it back into the queue. */
+export function appendMutation(state: QueueState, mutation: PendingMutation, replacedId?: string): QueueState {
+  const replaced = state.rejectedMutations.find((rejected) => rejected.mutation.id === replacedId);
+  return {
+    ...state,
+    pendingMutations: [...state.pendingMutations, mutation, ...(replaced?.dependents ?? [])],
+    rejectedMutations: state.rejectedMutations.filter((rejected) => rejected !== replaced),
+  };
+}
+
+export function updateMutation(state: QueueState, id: string, fields: Partial<PendingMutation>): QueueState {
+  const pendingMutations = state.pendingMutations.map((entry) => (entry.id === id ? { ...entry, ...fields } : entry));
+  return { ...state, pendingMutations };
+}
+
+export function confirmMutation(state: QueueState, mutation: PendingMutation, response: WriteResponse): QueueState {
+  const { version, overwrittenEdits } = response;
+  const nextState = updateMutation(state, mutation.id, { confirmedVersion: version });
+  if (!overwrittenEdits) return nextState;
+  return {
+    ...nextState,
+    notices: [...state.notices, { id: mutation.id, type: 'overwritten', mutation, overwrittenEdits }],
+  };
+}
+
+export function removeMutation(state: QueueState, id: string): QueueState {
+  return {
+    ...state,
+    pendingMutations: state.pendingMutations.filter((mutation) => mutation.id !== id),
+    rejectedMutations: state.rejectedMutations.filter(({ mutation }) => mutation.id !== id),
+  };
+}
+
+/** Moves `mutation` out of the queue, with every entry that refers to a row that it or another dependent creates. */
+export function rejectMutation(state: QueueState, mutation: PendingMutation, error: ErrorBody): QueueState {
+  const missingRowIds = new Set(mutation.createdRowIds);
+  const pendingMutations: PendingMutation[] = [];
+  const dependents: PendingMutation[] = [];
+  for (const entry of state.pendingMutations.filter(({ id }) => id !== mutation.id)) {
+    if (listReferencedIds(entry).some((id) => missingRowIds.has(id))) {
+      dependents.push(entry);
+      for (const id of entry.createdRowIds) missingRowIds.add(id);
+    } else {
+      pendingMutations.push(entry);
+    }
+  }
+  return {
+    ...state,
+    pendingMutations,
+    rejectedMutations: [...state.rejectedMutations, { mutation, error, dependents }],
+  };
+}
+
+function listReferencedIds({ input }: PendingMutation): string[] {
+  // A booking does not depend on the sessions that it was allowed to overlap.
+  const inputText = JSON.stringify(input, (key, value: unknown) => (key === 'confirmedOverlapIds' ? undefined : value));
+  return inputText.match(UUID_PATTERN) ?? [];
+}
+
+export function isIncludedInVersion({ confirmedVersion }: PendingMutation, version: number): boolean {
+  return confirmedVersion !== null && confirmedVersion <= version;
+}
+
+export function removeIncludedMutations(state: QueueState, storedVersion: number): QueueState {
+  const pendingMutations = state.pendingMutations.filter((mutation) => !isIncludedInVersion(mutation, storedVersion));
+  return pendingMutations.length === state.pendingMutations.length ? state : { ...state, pendingMutations };
+}
+
+/** After a database restore the server may have lost confirmed entries, so they are sent again. */
+export function resetAfterRestore(state: QueueState): QueueState {
+  return {
+    ...state,
+    pendingMutations: state.pendingMutations.map((mutation) => ({ ...mutation, confirmedVersion: null })),
+    notices: [...removeNotice(state, 'reloaded').notices, { id: 'reloaded', type: 'reloaded' }],
+  };
+}
+
+export function removeNotice(state: QueueState, id: string): QueueState {
+  return { ...state, notices: state.notices.filter((notice) => notice.id !== id) };
+}

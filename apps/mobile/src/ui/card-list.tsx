@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { GroupedRow } from './card';
+import { FLOATING_BUTTON_CLEARANCE } from './floating-button';
+import { SectionTitle } from './section';
+import { SPACING, useAppTheme } from './theme';
+
+export type CardListProps<Item> = {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  /** Consecutive items with the same title form a section. */
+  getSectionTitle?: (item: Item) => string;
+  /** `rows` joins each section into one surface; `cards` spaces items that draw their own `Card`. */
+  appearance?: 'rows' | 'cards';
+  header?: ReactElement;
+  footer?: ReactElement;
+  emptyState?: ReactElement;
+  refreshing?: boolean;
+  onRefresh?: () => void;
+};
+
+/** The virtualised list of a screen, with the screen's margins and room for a floating button. */
+export function CardList<Item>(props: CardListProps<Item>): ReactElement {
+  const { items, getKey, renderItem, getSectionTitle, appearance = 'rows', refreshing = false, onRefresh } = props;
+  const { colors } = useAppTheme();
+
+  function isSameSection(item: Item, otherItem: Item | undefined): boolean {
+    return otherItem !== undefined && getSectionTitle?.(item) === getSectionTitle?.(otherItem);
+  }
+
+  function renderCell({ item, index }: { item: Item; index: number }): ReactElement {
+    const isFirst = !isSameSection(item, items[index - 1]);
+    return (
+      <View>
+        {isFirst && getSectionTitle && (
+          <View style={[styles.sectionTitle, index > 0 && styles.laterSectionTitle]}>
+            <SectionTitle title={getSectionTitle(item)} />
+          </View>
+        )}
+        {appearance === 'rows' ? (
+          <GroupedRow isFirst={isFirst} isLast={!isSameSection(item, items[index + 1])}>
+            {renderItem(item)}
+          </GroupedRow>
+        ) : (
+          <View style={!isFirst && styles.laterCard}>{renderItem(item)}</View>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={renderCell}
+      ListHeaderComponent={props.header}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={props.footer}
+      ListEmptyComponent={props.emptyState}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // The default keeps the scroll position, which hides a row added at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={refreshing}
+            onRefresh={onRefresh}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  header: { paddingBottom: SPACING.md },
+  sectionTitle: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  laterSectionTitle: { paddingTop: SPACING.lg },
+  laterCard: { paddingTop: SPACING.sm },
+});

@@ -1,0 +1,24 @@
+import { createRequiredContext } from '../react/create-required-context';
+
+export type SnackbarRequest = { message: string; action?: { label: string; onPress: () => unknown } };
+
+export type ConfirmationRequest = {
+  title: string;
+  /** Names what is lost or what happens next. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+};
+
+type Overlays = {
+  /** A rejection from `action.onPress` is shown as an error. */
+  showSnackbar: (request: SnackbarRequest) => void;
+  requestConfirmation: (request: ConfirmationRequest) => Promise<boolean>;
+  /** Runs the handler of a tap. When it rejects, a snackbar shows the reason and offers Retry. */
+  runAction: (action: () => unknown) => void;
+  /** Hides the screen from screen readers until the returned function is called. */
+  registerModal: () => () => void;
+};
+
+export const [OverlayContext, useOverlays] = createRequiredContext<Overlays>('OverlayContext');

@@ -1,0 +1,120 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeIn, FadeInDown, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOverlays } from './overlay-context';
+import { Text } from './text';
+import { createThemedStyles, RADII, SPACING } from './theme';
+
+type SheetProps = {
+  /** Also the sheet's accessible name. */
+  title: string;
+  /** Replaces the visible title. */
+  header?: ReactNode;
+  onClose: () => void;
+  /** Stays visible above the keyboard while the content scrolls. */
+  footer?: ReactNode;
+  /** Takes the screen's height and leaves scrolling and margins to the children, for a virtualised list. */
+  fullHeight?: boolean;
+  children: ReactNode;
+};
+
+/**
+ * A bottom sheet that is open while it is mounted, and hidden while another screen covers its own. Its children
+ * render in a portal, one pass late: keep the state of a text field in a component inside the sheet.
+ */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const isFocused = useIsFocused();
+  useEffect(() => Keyboard.dismiss(), []);
+  if (!isFocused) return null;
+  return (
+    <Portal>
+      <SheetSurface {...props} />
+    </Portal>
+  );
+}
+
+function SheetSurface({ title, header, onClose, footer, fullHeight, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { registerModal } = useOverlays();
+  const handleBackPress = useEffectEvent(onClose);
+  const closeGesture = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
+
+  useEffect(() => registerModal(), [registerModal]);
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBackPress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Animated.View entering={FadeIn.duration(140)} exiting={FadeOut.duration(120)} style={styles.backdrop}>
+      <Pressable role="button" aria-label="Close sheet" onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView behavior="padding" style={[styles.position, { paddingTop: insets.top + SPACING.lg }]}>
+        <Animated.View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          entering={FadeInDown.duration(200)}
+          style={[
+            styles.surface,
+            fullHeight ? styles.fullHeight : { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
+          ]}
+        >
+          <GestureDetector gesture={closeGesture}>
+            <View collapsable={false} style={styles.header}>
+              <View style={styles.handle} />
+              {header ?? (
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+              )}
+            </View>
+          </GestureDetector>
+          {fullHeight ? (
+            children
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer !== undefined && <View style={[styles.content, styles.footer]}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  position: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  surface: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  fullHeight: { flex: 1 },
+  header: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    borderRadius: RADII.full,
+    backgroundColor: colors.outlineVariant,
+  },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.lg },
+}));

@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { useAppTheme } from './theme';
+
+type TouchableProps = AccessibilityProps & {
+  children: ReactNode;
+  onPress: () => void;
+  onLongPress?: () => void;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** A button with the platform's press feedback: a ripple on Android and a highlight on iOS. */
+export function Touchable({ children, onPress, role = 'button', ...props }: TouchableProps): ReactElement {
+  const { pressed } = useAppTheme().colors;
+  return (
+    <TouchableRipple
+      {...props}
+      role={role}
+      borderless
+      rippleColor={pressed}
+      underlayColor={pressed}
+      onPress={() => onPress()}
+    >
+      <>{children}</>
+    </TouchableRipple>
+  );
+}

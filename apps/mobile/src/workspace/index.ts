@@ -1,0 +1,3 @@
+export * from './display-context';
+export * from './mutation-hooks';
+export * from './sync-hooks';
