@@ -76,7 +76,7 @@ async function pullFromCursor(options: ReplicaLoaderOptions, cursor: string): Pr
   return lastPage.professional;
 }
 
-function fetchPage(client: HttpClient, cursor: string): Promise<PullResponse> {
+function fetchPage(client: AccountClient, cursor: string): Promise<PullResponse> {
   const path = `/v1/sync?cursor=${encodeURIComponent(cursor)}`;
   return client.sendRequest({ method: 'GET', path, timeoutMs: PULL_TIMEOUT_MS });
 }
