@@ -1,3 +1,7 @@
 export function createFakeTransferAdapters() {
-  return {};
+  return {
+    contactPicker: { pickContact: jest.fn().mockResolvedValue({ status: 'cancelled' }) },
+    filePicker: { pickSpreadsheet: jest.fn().mockResolvedValue({ status: 'cancelled' }) },
+    fileSharer: { shareFile: jest.fn().mockResolvedValue(undefined) },
+  };
 }

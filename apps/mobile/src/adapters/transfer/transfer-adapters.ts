@@ -1,1 +1,26 @@
-export type TransferAdapters = object;
+export type FilePickResult =
+  | { status: 'picked'; fileName: string; bytes: Uint8Array }
+  | { status: 'too_large'; fileName: string }
+  | { status: 'cancelled' };
+
+export type FilePicker = {
+  /** A file above `maxSizeBytes` is not read. */
+  pickSpreadsheet(maxSizeBytes: number): Promise<FilePickResult>;
+};
+
+/** A detail that the contact lacks is an empty string. */
+export type PickedContact = { name: string; email: string; phone: string };
+
+export type ContactPickResult = { status: 'picked'; contact: PickedContact } | { status: 'cancelled' | 'denied' };
+
+export type ContactPicker = { pickContact(): Promise<ContactPickResult> };
+
+/** `uri` is a file: or http(s) URI. */
+export type SharedFile = { uri: string; fileName: string; mimeType: string };
+
+export type FileSharer = {
+  /** Copies or downloads the file without holding it in memory, then opens the share sheet. */
+  shareFile(file: SharedFile): Promise<void>;
+};
+
+export type TransferAdapters = { contactPicker: ContactPicker; filePicker: FilePicker; fileSharer: FileSharer };
