@@ -36,6 +36,10 @@ export function createPrice(cents: number): Price {
   return (cents / 100).toFixed(2);
 }
 
+export function isPositivePrice(price: Price): boolean {
+  return getCents(price) > 0;
+}
+
 /** "$550", "€45.50" or "¥10,000". */
 export function formatMoney(price: Price, currency: string): string {
   const fractionDigits = getCents(price) % 100 === 0 ? 0 : 2;
@@ -45,6 +49,11 @@ export function formatMoney(price: Price, currency: string): string {
     minimumFractionDigits: fractionDigits,
     maximumFractionDigits: fractionDigits,
   }).format(Number(price));
+}
+
+/** The text of a price field: "550" or "45.50". */
+export function formatPriceInput(price: Price): string {
+  return price.replace(/\.00$/, '');
 }
 
 export function isValidCurrency(currency: string): boolean {

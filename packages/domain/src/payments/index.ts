@@ -1,1 +1,4 @@
+export * from './balance';
+export * from './monthly-totals';
 export * from './payment';
+export * from './transitions';

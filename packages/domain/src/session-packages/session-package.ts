@@ -30,5 +30,11 @@ export type PackageTerms = {
   initialUsedSessions?: number;
 };
 
-export type CreatePackageInput = PackageTerms & { id: string; studentId: string };
+export type CreatePackageInput = PackageTerms & {
+  id: string;
+  studentId: string;
+  /** Scheduled sessions of the student that are linked to the new package. */
+  movedSessionIds?: string[];
+};
+
 export type UpdatePackageInput = Partial<PackageTerms>;

@@ -5,7 +5,12 @@ export const createPackageMutation: MutationDefinition<domain.CreatePackageInput
   type: 'package.create',
   label: 'New package',
   getRequest: (input) => ({ method: 'POST', path: '/v1/packages', body: input }),
-  getChanges: (input, { now }) => domain.createPackage({ input, now }),
+  getChanges: (input, { replica, now }) =>
+    domain.createPackage({
+      input,
+      movedSessions: input.movedSessionIds?.map((id) => replica.getRow('sessions', id)),
+      now,
+    }),
   getEditorPath: () => '/packages/new',
 };
 
@@ -14,7 +19,11 @@ export const updatePackageMutation: MutationDefinition<domain.UpdatePackageInput
   label: 'Package edit',
   getRequest: ({ id, ...body }) => ({ method: 'PATCH', path: `/v1/packages/${id}`, body }),
   getChanges: ({ id, ...input }, { replica }) =>
-    domain.updatePackage({ sessionPackage: replica.getRow('packages', id), input }),
+    domain.updatePackage({
+      sessionPackage: replica.getRow('packages', id),
+      payments: replica.listRowsByField('payments', 'packageId', id),
+      input,
+    }),
   getEditorPath: ({ id }) => `/packages/${id}/edit`,
 };
 

@@ -1,10 +1,11 @@
 import * as domain from '@tutor/domain';
-import { getRow, listRowsByField } from '../../database/read-rows';
+import { getRow, getRows, listRowsByField } from '../../database/read-rows';
 import { saveChanges } from '../../database/save-changes';
 import type { WriteTransaction } from '../../database/write-transaction';
 
 export async function createPackage(transaction: WriteTransaction, input: domain.CreatePackageInput): Promise<void> {
-  await saveChanges(transaction, domain.createPackage({ input, now: transaction.editedAt }));
+  const movedSessions = input.movedSessionIds && (await getRows(transaction, 'sessions', input.movedSessionIds));
+  await saveChanges(transaction, domain.createPackage({ input, movedSessions, now: transaction.editedAt }));
 }
 
 export async function updatePackage(
@@ -13,7 +14,8 @@ export async function updatePackage(
   input: domain.UpdatePackageInput,
 ): Promise<void> {
   const sessionPackage = await getRow(transaction, 'packages', id);
-  await saveChanges(transaction, domain.updatePackage({ sessionPackage, input }));
+  const payments = await listRowsByField(transaction, 'payments', 'packageId', id);
+  await saveChanges(transaction, domain.updatePackage({ sessionPackage, payments, input }));
 }
 
 export async function cancelPackage(transaction: WriteTransaction, id: string): Promise<void> {

@@ -7,7 +7,7 @@ export const packageRoutes: Route[] = [
   defineWriteRoute({
     method: 'POST',
     path: '/v1/packages',
-    summary: 'Create a package',
+    summary: 'Create a package and optionally move scheduled sessions to it',
     status: 201,
     body: createPackageSchema,
     run: (transaction, { body }) => createPackage(transaction, body),

@@ -1,6 +1,13 @@
 import { LIMITS, type CreatePackageInput, type UpdatePackageInput } from '@tutor/domain';
 import { z } from 'zod';
-import { currencySchema, idSchema, localDateSchema, nameSchema, priceSchema } from '../../http/field-schemas';
+import {
+  currencySchema,
+  idListSchema,
+  idSchema,
+  localDateSchema,
+  nameSchema,
+  priceSchema,
+} from '../../http/field-schemas';
 
 const termsSchema = z.object({
   name: nameSchema,
@@ -15,6 +22,7 @@ const termsSchema = z.object({
 export const createPackageSchema = termsSchema.extend({
   id: idSchema,
   studentId: idSchema,
+  movedSessionIds: idListSchema.optional(),
 }) satisfies z.ZodType<CreatePackageInput>;
 
 export const updatePackageSchema = termsSchema.partial() satisfies z.ZodType<UpdatePackageInput>;
