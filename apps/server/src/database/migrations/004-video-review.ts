@@ -17,6 +17,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     `video_id uuid not null,
      at_seconds double precision not null check (at_seconds >= 0),
      text text not null,
+     drawing jsonb,
      foreign key (professional_id, video_id) references videos`,
   );
   await sql`
