@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { AccountProvider } from '../account/account-provider';
 import { getErrorMessage } from '../api/error-messages';
+import { PushRegistration } from '../features/notifications/push-registration';
 import { OverlayHost } from '../ui/overlay-host';
 
 /** Editors are pushed like other screens, not presented as native modals, so one overlay host covers them all. */
@@ -17,7 +18,9 @@ export function StackLayout({ children }: { children?: ReactNode }): ReactElemen
 export function ApprovalLayout(): ReactElement {
   return (
     <AccountProvider>
-      <StackLayout />
+      <StackLayout>
+        <PushRegistration />
+      </StackLayout>
     </AccountProvider>
   );
 }

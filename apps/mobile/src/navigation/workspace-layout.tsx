@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '../account/account-context';
 import { AccountProvider } from '../account/account-provider';
+import { PushRegistration } from '../features/notifications/push-registration';
+import { PushTapHandler } from '../features/notifications/push-tap-handler';
 import { FirstSyncScreen } from '../features/sync-status/first-sync-screen';
 import { VideoUploadProvider } from '../features/videos/video-upload-provider';
 import { DisplayProvider, SyncEngineContext, useSyncEngine } from '../workspace';
@@ -33,7 +35,10 @@ function LoadedWorkspace(): ReactElement | null {
   if (loadPhase === 'firstSync') return <FirstSyncScreen />;
   return (
     <VideoUploadProvider>
-      <StackLayout />
+      <StackLayout>
+        <PushRegistration />
+        <PushTapHandler />
+      </StackLayout>
     </VideoUploadProvider>
   );
 }

@@ -1,4 +1,5 @@
 export * from './action-sheet';
+export * from './app-mark';
 export * from './avatar';
 export * from './banner';
 export * from './button';

@@ -1,3 +1,5 @@
+import { FakePushReceiver } from '../../dev/adapters/fake-push-receiver';
+
 export function createFakePushAdapters() {
-  return {};
+  return { pushReceiver: new FakePushReceiver() };
 }

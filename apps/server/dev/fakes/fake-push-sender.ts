@@ -1,10 +1,16 @@
-import type { PushMessage, PushSender } from '../../src/adapters/push-sender';
+import { randomUUID } from 'node:crypto';
+import type { PushMessage, PushSender, PushTicket } from '../../src/adapters/push-sender';
 
 export class FakePushSender implements PushSender {
   readonly sentMessages: PushMessage[] = [];
 
-  sendMessages(messages: PushMessage[]): Promise<void> {
+  sendMessages(messages: readonly PushMessage[]): Promise<{ tickets: PushTicket[]; unregisteredTokens: string[] }> {
     this.sentMessages.push(...messages);
-    return Promise.resolve();
+    const tickets = messages.map(({ to }) => ({ id: randomUUID(), token: to }));
+    return Promise.resolve({ tickets, unregisteredTokens: [] });
+  }
+
+  fetchUnregisteredTokens(): Promise<string[]> {
+    return Promise.resolve([]);
   }
 }

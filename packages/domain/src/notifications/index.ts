@@ -1,1 +1,3 @@
 export * from './notification';
+export * from './notification-content';
+export * from './transitions';

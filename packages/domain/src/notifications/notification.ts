@@ -15,3 +15,9 @@ export type Notification = {
 };
 
 export type NotificationContent = Pick<Notification, 'kind' | 'title' | 'body' | 'targetType' | 'targetId'>;
+
+/** What a push carries besides its text. */
+export type PushData = Pick<Notification, 'targetType' | 'targetId'> & { notificationId: string };
+
+/** The Android channel that the app creates and the server names in each push. */
+export const PUSH_CHANNEL_ID = 'default';
