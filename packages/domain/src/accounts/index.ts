@@ -1,1 +1,3 @@
+export * from './credentials';
 export * from './professional';
+export * from './profile';

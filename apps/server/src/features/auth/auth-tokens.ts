@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addMinutes, MINUTES_PER_DAY, type AuthTokens } from '@tutor/domain';
 import { publishAccountEvent } from '../../database/account-events';
+import type { Database } from '../../database/schema';
 import { ApiError } from '../../http/api-error';
 import { ACCESS_PURPOSE, signToken } from '../../http/tokens';
 import type { Services } from '../../services';
@@ -32,16 +33,23 @@ export async function refreshAuthTokens(services: Services, refreshToken: string
   return { accessToken: await signToken(services, ACCESS_PURPOSE, claims), refreshToken };
 }
 
-/** Also ends the device's access token, signed URLs, socket and push token, which all refer to this row. */
-export async function revokeRefreshToken({ database }: Services, refreshToken: string): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    const revoked = await transaction
-      .deleteFrom('refreshTokens')
-      .using('professionals')
-      .whereRef('professionals.authUserId', '=', 'refreshTokens.userId')
-      .where('tokenHash', '=', hashSecret(refreshToken))
-      .returning('professionals.id as professionalId')
-      .executeTakeFirst();
-    if (revoked) await publishAccountEvent(transaction, { type: 'access_changed', ...revoked });
-  });
+export function revokeRefreshToken({ database }: Services, refreshToken: string): Promise<void> {
+  const tokenHash = hashSecret(refreshToken);
+  return database.transaction().execute((transaction) => deleteRefreshTokens(transaction, 'tokenHash', tokenHash));
+}
+
+export function revokeUserTokens(database: Database, userId: string): Promise<void> {
+  return deleteRefreshTokens(database, 'userId', userId);
+}
+
+/** Also ends each device's access token, signed URLs, socket and push token, which all refer to its row. */
+async function deleteRefreshTokens(database: Database, column: 'tokenHash' | 'userId', value: string): Promise<void> {
+  const revoked = await database
+    .deleteFrom('refreshTokens')
+    .using('professionals')
+    .whereRef('professionals.authUserId', '=', 'refreshTokens.userId')
+    .where(column, '=', value)
+    .returning('professionals.id as professionalId')
+    .executeTakeFirst();
+  if (revoked) await publishAccountEvent(database, { type: 'access_changed', ...revoked });
 }

@@ -1,21 +1,53 @@
 import { definePublicRoute, type Route } from '../../http/route';
 import { refreshAuthTokens, revokeRefreshToken } from './auth-tokens';
-import { refreshTokenSchema, signInSchema } from './schemas';
+import { requestPasswordReset } from './password-reset';
+import { resetPageRoutes } from './reset-page-routes';
+import {
+  authTokensSchema,
+  emailRequestSchema,
+  emptyResponseSchema,
+  refreshTokenSchema,
+  signInSchema,
+  signUpSchema,
+} from './schemas';
 import { signIn } from './sign-in';
+import { requestSignUpCode, signUp } from './sign-up';
 
 export const authRoutes: Route[] = [
+  definePublicRoute({
+    method: 'POST',
+    path: '/v1/auth/sign-up-code',
+    summary: 'Email a sign-up code',
+    body: emailRequestSchema,
+    response: emptyResponseSchema,
+    async handle({ ctx, services, body }) {
+      await requestSignUpCode(services, body.email, ctx.ip);
+      return {};
+    },
+  }),
+  definePublicRoute({
+    method: 'POST',
+    path: '/v1/auth/sign-up',
+    summary: 'Create a pending account with an emailed code',
+    status: 201,
+    body: signUpSchema,
+    response: authTokensSchema,
+    handle: ({ ctx, services, body }) => signUp(services, body, ctx.ip),
+  }),
   definePublicRoute({
     method: 'POST',
     path: '/v1/auth/sign-in',
     summary: 'Exchange an email and password for tokens',
     body: signInSchema,
-    handle: ({ services, body }) => signIn(services, body),
+    response: authTokensSchema,
+    handle: ({ ctx, services, body }) => signIn(services, body, ctx.ip),
   }),
   definePublicRoute({
     method: 'POST',
     path: '/v1/auth/refresh',
     summary: 'Issue an access token and extend the refresh token',
     body: refreshTokenSchema,
+    response: authTokensSchema,
     handle: ({ services, body }) => refreshAuthTokens(services, body.refreshToken),
   }),
   definePublicRoute({
@@ -23,9 +55,22 @@ export const authRoutes: Route[] = [
     path: '/v1/auth/sign-out',
     summary: 'Revoke a refresh token',
     body: refreshTokenSchema,
+    response: emptyResponseSchema,
     async handle({ services, body }) {
       await revokeRefreshToken(services, body.refreshToken);
       return {};
     },
   }),
+  definePublicRoute({
+    method: 'POST',
+    path: '/v1/auth/forgot-password',
+    summary: 'Email a password reset link',
+    body: emailRequestSchema,
+    response: emptyResponseSchema,
+    async handle({ ctx, services, body }) {
+      await requestPasswordReset(services, body.email, ctx.ip);
+      return {};
+    },
+  }),
+  ...resetPageRoutes,
 ];
