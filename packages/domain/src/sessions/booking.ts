@@ -1,7 +1,7 @@
 import { createInvalidInputError } from '../domain-error';
 import type { SessionPackage } from '../session-packages';
 import { getChangedFields, insertRow, updateRow, type RowChange } from '../sync';
-import { assertOverlapsConfirmed } from './overlap';
+import { assertOverlapsConfirmed, hasSameTiming } from './overlap';
 import type { CreateSessionInput, Session, UpdateSessionInput } from './session';
 import { addUsedSessions, hasUsableCredit } from './session-credit';
 
@@ -9,20 +9,20 @@ type CreateSessionParameters = {
   input: CreateSessionInput;
   sessionPackage: SessionPackage | null;
   nearbySessions: readonly Session[];
-  seriesId?: string;
 };
 
-export function createSession({
-  input,
-  sessionPackage,
-  nearbySessions,
-  seriesId,
-}: CreateSessionParameters): RowChange[] {
-  const session: Session = {
+export function createSession({ input, sessionPackage, nearbySessions }: CreateSessionParameters): RowChange[] {
+  const session = buildScheduledSession(input, sessionPackage);
+  assertOverlapsConfirmed(session, nearbySessions, input.confirmedOverlapIds);
+  return insertRow('sessions', session);
+}
+
+export function buildScheduledSession(input: CreateSessionInput, sessionPackage: SessionPackage | null): Session {
+  return {
     id: input.id,
     studentId: input.studentId,
     packageId: getLinkablePackageId(sessionPackage, input.studentId),
-    seriesId: seriesId ?? null,
+    seriesId: null,
     startsAt: input.startsAt,
     durationMin: input.durationMin,
     type: input.type,
@@ -31,8 +31,6 @@ export function createSession({
     cancelReason: null,
     creditUsed: false,
   };
-  assertOverlapsConfirmed(session, nearbySessions, input.confirmedOverlapIds);
-  return insertRow('sessions', session);
 }
 
 /** Returns `session` with `input` applied. Callers use it to load the rows that `updateSession` needs. */
@@ -59,8 +57,7 @@ export function updateSession(parameters: UpdateSessionParameters): RowChange[] 
   const nextSession = mergeSessionInput(session, input);
   const packageId = getLinkablePackageId(nextPackage, nextSession.studentId);
 
-  const isMoved = nextSession.startsAt !== session.startsAt || nextSession.durationMin !== session.durationMin;
-  if (isMoved && session.status !== 'cancelled') {
+  if (!hasSameTiming(session, nextSession) && session.status !== 'cancelled') {
     assertOverlapsConfirmed(nextSession, nearbySessions, input.confirmedOverlapIds);
   }
   if (nextSession.packageId === session.packageId) return updateRow('sessions', session, nextSession);
@@ -75,7 +72,7 @@ export function updateSession(parameters: UpdateSessionParameters): RowChange[] 
 }
 
 /** A package that another device cancelled is dropped, as cancelling it later would have done. */
-function getLinkablePackageId(sessionPackage: SessionPackage | null, studentId: string): string | null {
+export function getLinkablePackageId(sessionPackage: SessionPackage | null, studentId: string): string | null {
   if (!sessionPackage) return null;
   if (sessionPackage.studentId !== studentId) {
     throw createInvalidInputError('packageId', `must belong to student ${studentId}, received ${sessionPackage.id}`);

@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits';
 import type { Instant } from '../time';
 
 export type SessionStatus = 'scheduled' | 'completed' | 'no_show' | 'cancelled';
@@ -39,6 +40,10 @@ export type SessionStatusInput = OverlapConfirmation &
     | { status: 'no_show'; consumeCredit?: boolean }
     | { status: 'cancelled'; reason: string; consumeCredit?: boolean }
   );
+
+export function isValidSessionDuration(durationMin: number): boolean {
+  return Number.isInteger(durationMin) && durationMin >= LIMITS.minDurationMin && durationMin <= LIMITS.maxDurationMin;
+}
 
 /** Only an http(s) URL is opened as a link; any other location is plain text. */
 export function isOnlineLocation(location: string | null): boolean {

@@ -1,8 +1,8 @@
 import type { SessionPackage } from '../session-packages';
 import type { Student } from '../students';
 import { updateRow, updateRowAsSideEffect, type RowChange } from '../sync';
-import { assertOverlapsConfirmed } from './overlap';
-import type { Session, SessionStatusInput } from './session';
+import { assertBatchOverlapsConfirmed, assertOverlapsConfirmed } from './overlap';
+import type { OverlapConfirmation, Session, SessionStatusInput } from './session';
 import { addUsedSessions, hasUsableCredit } from './session-credit';
 
 type SetSessionStatusParameters = {
@@ -45,6 +45,12 @@ function needsCredit(session: Session, input: SessionStatusInput): boolean {
   }
 }
 
+/** Returns the input that gives a session the status, reason and credit that `session` has, for undoing a change. */
+export function getStatusInput({ status, cancelReason, creditUsed }: Session): SessionStatusInput {
+  if (status === 'cancelled') return { status, reason: cancelReason ?? '', consumeCredit: creditUsed };
+  return status === 'no_show' ? { status, consumeCredit: creditUsed } : { status };
+}
+
 export type CancelSessionsInput = { sessionIds: string[]; reason: string };
 
 /** Cancels those of `sessions` that are still scheduled. They hold no credit, so no package changes. */
@@ -52,4 +58,24 @@ export function cancelSessions({ sessions, reason }: { sessions: readonly Sessio
   return sessions
     .filter((session) => session.status === 'scheduled')
     .flatMap((session) => updateRow('sessions', session, { status: 'cancelled', cancelReason: reason }));
+}
+
+export type ReopenSessionsInput = OverlapConfirmation & { sessionIds: string[] };
+
+type ReopenSessionsParameters = OverlapConfirmation & {
+  sessions: readonly Session[];
+  nearbySessions: readonly Session[];
+};
+
+/** Reverses `cancelSessions`: schedules those of `sessions` that are cancelled and hold no credit. */
+export function reopenSessions({
+  sessions,
+  nearbySessions,
+  confirmedOverlapIds,
+}: ReopenSessionsParameters): RowChange[] {
+  const fields = { status: 'scheduled', cancelReason: null } as const;
+  const cancelledSessions = sessions.filter(({ status, creditUsed }) => status === 'cancelled' && !creditUsed);
+  const nextSessions = cancelledSessions.map((session) => ({ ...session, ...fields }));
+  assertBatchOverlapsConfirmed(nextSessions, nearbySessions, confirmedOverlapIds);
+  return cancelledSessions.flatMap((session) => updateRow('sessions', session, fields));
 }

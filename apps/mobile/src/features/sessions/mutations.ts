@@ -1,6 +1,6 @@
 import * as domain from '@tutor/domain';
 import type { MutationDefinition } from '../../sync/mutation';
-import { listNearbySessions } from './selectors';
+import { listNearbySessions, listSessionsNearTimings } from './selectors';
 
 export const createSessionMutation: MutationDefinition<domain.CreateSessionInput> = {
   type: 'session.create',
@@ -70,9 +70,21 @@ export const cancelSessionsMutation: MutationDefinition<domain.CancelSessionsInp
     domain.cancelSessions({ sessions: sessionIds.map((id) => replica.getRow('sessions', id)), reason }),
 };
 
+export const reopenSessionsMutation: MutationDefinition<domain.ReopenSessionsInput> = {
+  type: 'session.reopenMany',
+  label: 'Restored sessions',
+  getRequest: (input) => ({ method: 'POST', path: '/v1/sessions/reopen', body: input }),
+  getChanges({ sessionIds, confirmedOverlapIds }, { replica }) {
+    const sessions = sessionIds.map((id) => replica.getRow('sessions', id));
+    const nearbySessions = listSessionsNearTimings(replica, sessions);
+    return domain.reopenSessions({ sessions, nearbySessions, confirmedOverlapIds });
+  },
+};
+
 export const sessionMutations: MutationDefinition<unknown>[] = [
   createSessionMutation,
   updateSessionMutation,
   setSessionStatusMutation,
   cancelSessionsMutation,
+  reopenSessionsMutation,
 ];

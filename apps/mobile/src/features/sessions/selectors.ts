@@ -1,5 +1,6 @@
 import {
   compareStrings,
+  findOverlappedSessions,
   getOverlapSearchRange,
   getSessionInterval,
   listDates,
@@ -44,6 +45,16 @@ export function listSessionsAroundInterval(replica: Replica, interval: Interval)
 
 export function listNearbySessions(replica: Replica, timing: SessionTiming): Session[] {
   return listSessionsAroundInterval(replica, getSessionInterval(timing));
+}
+
+/** `listNearbySessions` for several timings. A session can appear more than once. */
+export function listSessionsNearTimings(replica: Replica, timings: readonly SessionTiming[]): Session[] {
+  return timings.flatMap((timing) => listNearbySessions(replica, timing));
+}
+
+/** Returns the ids of the sessions that `sessions` overlap now, so that undoing a cancellation needs no prompt. */
+export function listOverlappedIds(replica: Replica, sessions: readonly Session[]): string[] {
+  return findOverlappedSessions(sessions, listSessionsNearTimings(replica, sessions)).map(({ id }) => id);
 }
 
 /** Returns the student's scheduled sessions that have not ended, in start order. */

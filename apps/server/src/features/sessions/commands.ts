@@ -2,7 +2,7 @@ import * as domain from '@tutor/domain';
 import { getOptionalRow, getRow, getRows } from '../../database/read-rows';
 import { saveChanges } from '../../database/save-changes';
 import type { WriteTransaction } from '../../database/write-transaction';
-import { listNearbySessions } from './repository';
+import { listNearbySessions, listSessionsNearTimings } from './repository';
 
 export async function createSession(transaction: WriteTransaction, input: domain.CreateSessionInput): Promise<void> {
   const changes = domain.createSession({
@@ -51,4 +51,14 @@ export async function setSessionStatus(
 export async function cancelSessions(transaction: WriteTransaction, input: domain.CancelSessionsInput): Promise<void> {
   const sessions = await getRows(transaction, 'sessions', input.sessionIds);
   await saveChanges(transaction, domain.cancelSessions({ sessions, reason: input.reason }));
+}
+
+export async function reopenSessions(transaction: WriteTransaction, input: domain.ReopenSessionsInput): Promise<void> {
+  const sessions = await getRows(transaction, 'sessions', input.sessionIds);
+  const changes = domain.reopenSessions({
+    sessions,
+    nearbySessions: await listSessionsNearTimings(transaction, sessions),
+    confirmedOverlapIds: input.confirmedOverlapIds,
+  });
+  await saveChanges(transaction, changes);
 }

@@ -18,3 +18,20 @@ export function listSessionsAroundInterval(scope: AccountScope, interval: Interv
 export function listNearbySessions(scope: AccountScope, timing: SessionTiming): Promise<Session[]> {
   return listSessionsAroundInterval(scope, getSessionInterval(timing));
 }
+
+/** `listNearbySessions` for several timings in one query. It does not read the sessions between them. */
+export function listSessionsNearTimings(scope: AccountScope, timings: readonly SessionTiming[]): Promise<Session[]> {
+  const ranges = timings.map((timing) => getOverlapSearchRange(getSessionInterval(timing)));
+  const starts = ranges.map(({ start }) => start);
+  const ends = ranges.map(({ end }) => end);
+  return selectRows(
+    scope,
+    'sessions',
+    sql`id in (
+      select nearby.id
+      from unnest(${starts}::timestamptz[], ${ends}::timestamptz[]) as ranges (range_start, range_end)
+      join sessions as nearby on nearby.starts_at >= range_start and nearby.starts_at < range_end
+      where nearby.professional_id = ${scope.professionalId}
+    )`,
+  );
+}

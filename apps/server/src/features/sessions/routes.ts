@@ -1,12 +1,13 @@
 import { idParamsSchema } from '../../http/field-schemas';
 import { defineWriteRoute, type Route } from '../../http/route';
-import { cancelSessions, createSession, setSessionStatus, updateSession } from './commands';
+import { cancelSessions, createSession, reopenSessions, setSessionStatus, updateSession } from './commands';
 import {
   cancelSessionSchema,
   cancelSessionsSchema,
   createSessionSchema,
   noShowSchema,
   overlapConfirmationSchema,
+  reopenSessionsSchema,
   updateSessionSchema,
 } from './schemas';
 
@@ -65,5 +66,12 @@ export const sessionRoutes: Route[] = [
     summary: 'Cancel several scheduled sessions with one reason',
     body: cancelSessionsSchema,
     run: (transaction, { body }) => cancelSessions(transaction, body),
+  }),
+  defineWriteRoute({
+    method: 'POST',
+    path: '/v1/sessions/reopen',
+    summary: 'Return several cancelled sessions to scheduled',
+    body: reopenSessionsSchema,
+    run: (transaction, { body }) => reopenSessions(transaction, body),
   }),
 ];

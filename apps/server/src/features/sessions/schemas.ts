@@ -1,4 +1,10 @@
-import { LIMITS, type CancelSessionsInput, type CreateSessionInput, type UpdateSessionInput } from '@tutor/domain';
+import {
+  LIMITS,
+  type CancelSessionsInput,
+  type CreateSessionInput,
+  type ReopenSessionsInput,
+  type UpdateSessionInput,
+} from '@tutor/domain';
 import { z } from 'zod';
 import { idListSchema, idSchema, instantSchema, lineSchema, nameSchema } from '../../http/field-schemas';
 
@@ -27,3 +33,7 @@ export const cancelSessionsSchema = z.object({
   sessionIds: idListSchema,
   reason: reasonSchema,
 }) satisfies z.ZodType<CancelSessionsInput>;
+
+export const reopenSessionsSchema = overlapConfirmationSchema.extend({
+  sessionIds: idListSchema,
+}) satisfies z.ZodType<ReopenSessionsInput>;

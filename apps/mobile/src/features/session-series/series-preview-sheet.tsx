@@ -1,0 +1,95 @@
+import * as domain from '@tutor/domain';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import { useState, type ReactElement } from 'react';
+import { Banner, Button, ChoiceChip, Column, ListRow, Row, RowGroup, Sheet, Text } from '../../ui';
+import { useDisplay, useReplica } from '../../workspace';
+import { describeOverlap } from '../sessions/session-text';
+import { planOccurrences, type SeriesRequest } from './series-conflicts';
+import { formatSeriesDates } from './series-text';
+
+type SeriesPreviewSheetProps = {
+  request: SeriesRequest;
+  onConfirm: (bookedOccurrences: domain.PlannedOccurrence[]) => void;
+  onClose: () => void;
+};
+
+/** Lists the dates that overlap a session or fall in time off, each with Skip or Keep. */
+export function SeriesPreviewSheet({ request, onConfirm, onClose }: SeriesPreviewSheetProps): ReactElement {
+  const { today, timeZone } = useDisplay();
+  const [keptStarts, setKeptStarts] = useState<domain.Instant[]>([]);
+  const occurrences = planOccurrences(useReplica(), request, keptStarts);
+  const conflictStarts = occurrences.filter(({ conflict }) => conflict).map(({ startsAt }) => startsAt);
+  const bookedOccurrences = occurrences.filter(({ isSkipped }) => !isSkipped);
+  const bookedDates = bookedOccurrences.map(({ startsAt }) => domain.getLocalDate(startsAt, timeZone));
+  const skippedCount = occurrences.length - bookedOccurrences.length;
+  const replacesSkippedDates = bookedOccurrences.length === request.schedule.maxSessionCount;
+
+  const footer = (
+    <>
+      <Banner icon={CalendarRange} title={formatSeriesDates(bookedDates, today)} />
+      <Button
+        label={`Book ${domain.formatCount(bookedOccurrences.length, 'session')}`}
+        disabled={bookedOccurrences.length === 0}
+        onPress={() => onConfirm(bookedOccurrences)}
+      />
+    </>
+  );
+  return (
+    <Sheet title={`Check ${domain.formatCount(conflictStarts.length, 'date')}`} footer={footer} onClose={onClose}>
+      <Row>
+        <Column grow>
+          <Text color="onSurfaceVariant">
+            {replacesSkippedDates ? 'A skipped date is made up at the end.' : "A skipped date isn't booked."}
+          </Text>
+        </Column>
+        {skippedCount > 1 && (
+          <Button compact variant="text" label="Keep all" onPress={() => setKeptStarts(conflictStarts)} />
+        )}
+      </Row>
+      <RowGroup>
+        {occurrences.map(
+          ({ startsAt, conflict, isSkipped }) =>
+            conflict && (
+              <ConflictRow
+                key={startsAt}
+                startsAt={startsAt}
+                conflict={conflict}
+                isSkipped={isSkipped}
+                onSkip={() => setKeptStarts(keptStarts.filter((keptStart) => keptStart !== startsAt))}
+                onKeep={() => setKeptStarts([...keptStarts, startsAt])}
+              />
+            ),
+        )}
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+type ConflictRowProps = {
+  startsAt: domain.Instant;
+  conflict: domain.SeriesConflict;
+  isSkipped: boolean;
+  onSkip: () => void;
+  onKeep: () => void;
+};
+
+function ConflictRow({ startsAt, conflict, isSkipped, onSkip, onKeep }: ConflictRowProps): ReactElement {
+  const display = useDisplay();
+  const dateText = domain.formatWeekdayDate(domain.getLocalDate(startsAt, display.timeZone), display.today);
+  const reasons = [
+    conflict.isTimeOff && 'Time off',
+    describeOverlap(useReplica(), conflict.overlappingSessions, display),
+  ];
+  return (
+    <ListRow
+      title={dateText}
+      subtitle={reasons.filter(Boolean).join(' · ')}
+      trailing={
+        <Row gap="xs" role="radiogroup" aria-label={dateText}>
+          <ChoiceChip label="Skip" accessibilityLabel={`Skip ${dateText}`} selected={isSkipped} onPress={onSkip} />
+          <ChoiceChip label="Keep" accessibilityLabel={`Keep ${dateText}`} selected={!isSkipped} onPress={onKeep} />
+        </Row>
+      }
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { getDayInterval, getLocalDate, type PlannedOccurrence, type SessionDetails } from '@tutor/domain';
+import type { ReactElement } from 'react';
+import { useAdapters } from '../../adapters/adapters-context';
+import { useDisplay, useNewRowId, useRejectedInput, useReplica } from '../../workspace';
+import { useOverlapPrompt } from '../sessions/use-overlap-prompt';
+import { createSeriesMutation } from './mutations';
+import { planOccurrences, type SeriesRequest } from './series-conflicts';
+import type { SeriesDraft } from './series-draft';
+import { SeriesPreviewSheet } from './series-preview-sheet';
+import { usePrompt } from './use-prompt';
+
+type SeriesBooking = {
+  /** Resolves to the booked occurrences, or to null when the user dismisses the preview. */
+  bookSeries: (details: SessionDetails, draft: SeriesDraft) => Promise<PlannedOccurrence[] | null>;
+  previewSheet: ReactElement | null;
+};
+
+/** Books a new series, or extends the one with `extendedSeriesId`. Conflicting dates are previewed first. */
+export function useSeriesBooking(extendedSeriesId: string | null | undefined): SeriesBooking {
+  const replica = useReplica();
+  const { timeZone } = useDisplay();
+  const { device } = useAdapters();
+  const enqueueWithOverlapPrompt = useOverlapPrompt();
+  const rejectedInput = useRejectedInput(createSeriesMutation);
+  const generatedId = useNewRowId();
+  const [preview, requestPreview] = usePrompt<SeriesRequest, PlannedOccurrence[]>();
+
+  async function bookSeries(
+    { startsAt, ...details }: SessionDetails,
+    { rule, schedule }: SeriesDraft,
+  ): Promise<PlannedOccurrence[] | null> {
+    const request = { schedule, durationMin: details.durationMin };
+    const plan = planOccurrences(replica, request, []);
+    const bookedOccurrences = plan.some(({ conflict }) => conflict) ? await requestPreview(request) : plan;
+    if (!bookedOccurrences) return null;
+
+    const keptOverlaps = bookedOccurrences.flatMap(({ conflict }) => conflict?.overlappingSessions ?? []);
+    const isSaved = await enqueueWithOverlapPrompt(createSeriesMutation, {
+      ...details,
+      repeat: rule,
+      seriesId: rejectedInput?.seriesId ?? extendedSeriesId ?? generatedId,
+      occurrences: bookedOccurrences.map((occurrence) => ({
+        id: findRejectedId(occurrence) ?? device.generateId(),
+        startsAt: occurrence.startsAt,
+      })),
+      confirmedOverlapIds: keptOverlaps.map(({ id }) => id),
+    });
+    return isSaved ? bookedOccurrences : null;
+  }
+
+  /** Edits queued after a rejected series refer to its session ids, so a date that stays keeps its id. */
+  function findRejectedId({ startsAt }: PlannedOccurrence): string | undefined {
+    if (!rejectedInput) return undefined;
+    const { start, end } = getDayInterval(getLocalDate(startsAt, timeZone), timeZone);
+    return rejectedInput.occurrences.find((rejected) => rejected.startsAt >= start && rejected.startsAt < end)?.id;
+  }
+
+  return {
+    bookSeries,
+    previewSheet: preview && (
+      <SeriesPreviewSheet
+        request={preview.request}
+        onConfirm={preview.closePrompt}
+        onClose={() => preview.closePrompt(null)}
+      />
+    ),
+  };
+}
