@@ -1,4 +1,4 @@
-import { formatMoney, parsePrice } from './price';
+import { formatCompactPrice, formatMoney, parsePrice } from './price';
 
 test.each([
   ['45,50', '45.50'],
@@ -23,4 +23,13 @@ test.each([
   ['45.50', 'EUR', '€45.50'],
 ])('formats %s %s', (price, currency, expected) => {
   expect(formatMoney(price, currency)).toBe(expected);
+});
+
+test.each([
+  ['549.60', '550'],
+  ['999.99', '1k'],
+  ['3350.00', '3.4k'],
+  ['120400.00', '120k'],
+])('abbreviates %s as %s', (price, expected) => {
+  expect(formatCompactPrice(price)).toBe(expected);
 });

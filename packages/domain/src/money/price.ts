@@ -51,6 +51,13 @@ export function formatMoney(price: Price, currency: string): string {
   }).format(Number(price));
 }
 
+/** "550", "3.4k" or "120k", for a chart label. */
+export function formatCompactPrice(price: Price): string {
+  const amount = Math.round(Number(price));
+  if (amount < 1000) return String(amount);
+  return `${amount < 100_000 ? Math.round(amount / 100) / 10 : Math.round(amount / 1000)}k`;
+}
+
 /** The text of a price field: "550" or "45.50". */
 export function formatPriceInput(price: Price): string {
   return price.replace(/\.00$/, '');

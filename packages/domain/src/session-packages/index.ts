@@ -1,3 +1,5 @@
+export * from './coverage';
 export * from './credits';
+export * from './renewal';
 export * from './session-package';
 export * from './transitions';

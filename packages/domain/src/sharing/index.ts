@@ -1,1 +1,2 @@
-export {};
+export * from './package-statement';
+export * from './upcoming-sessions';

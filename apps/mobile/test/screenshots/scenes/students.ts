@@ -2,6 +2,13 @@ export const scenes = [
   { name: 'students', isPopulated: true, prepare: (phone) => phone.openPath('/students') },
   { name: 'students-empty', phoneOptions: {}, prepare: (phone) => phone.openPath('/students') },
   {
+    name: 'students-no-results',
+    async prepare(phone) {
+      await phone.openPath('/students');
+      await phone.page.getByRole('searchbox').fill('Hannah');
+    },
+  },
+  {
     name: 'students-waiting-to-sync',
     async prepare(phone) {
       await phone.openPath('/students');

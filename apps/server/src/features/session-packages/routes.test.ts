@@ -1,4 +1,11 @@
-import { createCompletedSession, createPackage, createSession, fetchRow } from '../../../test/factories';
+import {
+  buildPackageBody,
+  createCompletedSession,
+  createPackage,
+  createSession,
+  fetchRow,
+} from '../../../test/factories';
+import { createPayment } from '../../../test/payment-factories';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 
 const server = setUpTestServer();
@@ -55,4 +62,59 @@ test('cancelling a package keeps its completed sessions linked', async () => {
   await client.post(`/v1/packages/${sessionPackage.id}/cancel`);
 
   expect(await fetchRow(client, 'sessions', session.id)).toMatchObject({ packageId: sessionPackage.id });
+});
+
+test('changes the currency of a package without payments', async () => {
+  const client = await server.createClient();
+  const sessionPackage = await createPackage(client, { currency: 'USD' });
+
+  await client.patch(`/v1/packages/${sessionPackage.id}`, { currency: 'EUR' });
+
+  expect(await fetchRow(client, 'packages', sessionPackage.id)).toMatchObject({ currency: 'EUR' });
+});
+
+test('refuses to change the currency of a package with a payment', async () => {
+  const client = await server.createClient();
+  const { packageId } = await createPayment(client);
+
+  const response = await client.patch(`/v1/packages/${packageId}`, { currency: 'EUR' });
+
+  expect(response).toMatchObject({ status: 400, body: { error: { details: { fields: [{ field: 'currency' }] } } } });
+});
+
+test('moves a scheduled session to a new package', async () => {
+  const client = await server.createClient();
+  const session = await createSession(client, { sessionPackage: await createPackage(client) });
+
+  const newPackage = await createPackage(client, { studentId: session.studentId, movedSessionIds: [session.id] });
+
+  expect(await fetchRow(client, 'sessions', session.id)).toMatchObject({ packageId: newPackage.id });
+});
+
+test('does not move a session that was completed in the meantime', async () => {
+  const client = await server.createClient();
+  const oldPackage = await createPackage(client);
+  const session = await createCompletedSession(client, { sessionPackage: oldPackage });
+
+  await createPackage(client, { studentId: session.studentId, movedSessionIds: [session.id] });
+
+  expect(await fetchRow(client, 'sessions', session.id)).toMatchObject({ packageId: oldPackage.id });
+});
+
+test("does not move another student's session", async () => {
+  const client = await server.createClient();
+  const session = await createSession(client);
+
+  await createPackage(client, { movedSessionIds: [session.id] });
+
+  expect(await fetchRow(client, 'sessions', session.id)).toMatchObject({ packageId: null });
+});
+
+test("answers 404 for moving another professional's session", async () => {
+  const session = await createSession(await server.createClient());
+  const client = await server.createClient();
+
+  const response = await client.post('/v1/packages', await buildPackageBody(client, { movedSessionIds: [session.id] }));
+
+  expect(response).toMatchObject({ status: 404 });
 });

@@ -1,0 +1,1 @@
+export { PackageDetailScreen as default } from '../../../../features/session-packages/package-detail-screen';

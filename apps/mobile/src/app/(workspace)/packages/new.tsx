@@ -1,0 +1,1 @@
+export { NewPackageScreen as default } from '../../../features/session-packages/new-package-screen';

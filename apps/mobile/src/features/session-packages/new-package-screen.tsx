@@ -1,0 +1,122 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import {
+  formatCount,
+  getLocalDate,
+  getRenewalTerms,
+  listCoverableSessions,
+  type CoverageTerms,
+  type PackageTerms,
+  type Session,
+} from '@tutor/domain';
+import { useLocalSearchParams } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useAdapters } from '../../adapters/adapters-context';
+import { FormScreen } from '../../forms';
+import { Banner, useOverlays } from '../../ui';
+import { useDisplay, useEnqueueMutation, useNewRowId, useNow, useRejectedInput, useReplica } from '../../workspace';
+import { updateSessionMutation } from '../sessions/mutations';
+import { formatSessionTiming } from '../sessions/session-text';
+import { MoveSessionsField } from './move-sessions-field';
+import { createPackageMutation } from './mutations';
+import {
+  createPackageSchema,
+  getPackageFormValues,
+  type PackageFormOutput,
+  type PackageFormValues,
+} from './package-schema';
+import { PackageStudentField } from './package-student-field';
+import { PackageTermsFields } from './package-terms-fields';
+import { findLastSoldPackage, listUncoveredFutureSessions } from './selectors';
+
+const FIRST_PACKAGE_TERMS = { name: 'Session package', totalSessions: 10, validityDays: 90, price: '' };
+
+const newPackageSchema = createPackageSchema(0);
+
+/** `renewId` is the package to copy. `sessionId` is a session to link to the new package, unless it holds a credit. */
+type NewPackageParams = { studentId?: string; renewId?: string; sessionId?: string };
+
+export function NewPackageScreen(): ReactElement {
+  const params = useLocalSearchParams<NewPackageParams>();
+  const replica = useReplica();
+  const display = useDisplay();
+  const now = useNow();
+  const { showSnackbar } = useOverlays();
+  const enqueueMutation = useEnqueueMutation();
+  const generatedId = useNewRowId();
+  const id = useRejectedInput(createPackageMutation)?.id ?? generatedId;
+  const requestedSession = replica.findRow('sessions', params.sessionId);
+  const linkedSession = requestedSession?.creditUsed ? null : requestedSession;
+  const defaultValues = useDefaultValues(params, linkedSession);
+  const form = useForm({ resolver: valibotResolver(newPackageSchema), defaultValues });
+
+  function listMovableSessions(studentId: string, terms: CoverageTerms): Session[] {
+    const sessions = listUncoveredFutureSessions(replica, studentId, now, display.timeZone).filter(
+      (session) => session.id !== linkedSession?.id,
+    );
+    const reservedCreditCount = linkedSession ? 1 : 0;
+    return listCoverableSessions(
+      { ...terms, totalSessions: terms.totalSessions - reservedCreditCount },
+      sessions,
+      display.timeZone,
+    );
+  }
+
+  async function savePackage({ shouldMoveSessions, ...fields }: PackageFormOutput): Promise<void> {
+    const movedSessions = shouldMoveSessions ? listMovableSessions(fields.studentId, fields) : [];
+    const movedSessionIds = movedSessions.map((session) => session.id);
+    await enqueueMutation(createPackageMutation, { id, ...fields, movedSessionIds });
+    if (linkedSession) await enqueueMutation(updateSessionMutation, { id: linkedSession.id, packageId: id });
+    const movedText = movedSessions.length > 0 ? `, ${formatCount(movedSessions.length, 'session')} moved to it` : '';
+    showSnackbar({ message: `Package added${movedText}` });
+  }
+
+  return (
+    <FormScreen
+      title={params.renewId ? 'Renew package' : 'New package'}
+      submitLabel="Save package"
+      form={form}
+      onSubmit={savePackage}
+    >
+      <PackageStudentField control={form.control} />
+      {linkedSession && (
+        <Banner
+          icon={CalendarCheck}
+          tone="primary"
+          title="First session:"
+          message={formatSessionTiming(linkedSession, display)}
+        />
+      )}
+      <PackageTermsFields control={form.control} />
+      <MoveSessionsField control={form.control} listMovableSessions={listMovableSessions} />
+    </FormScreen>
+  );
+}
+
+function useDefaultValues(params: NewPackageParams, linkedSession: Session | null): PackageFormValues {
+  const replica = useReplica();
+  const { today, timeZone } = useDisplay();
+  const { device } = useAdapters();
+  const rejectedInput = useRejectedInput(createPackageMutation);
+
+  const [defaultValues] = useState(() => {
+    if (rejectedInput) {
+      const { studentId, movedSessionIds = [] } = rejectedInput;
+      return getPackageFormValues(rejectedInput, { studentId, shouldMoveSessions: movedSessionIds.length > 0 });
+    }
+    const renewedPackage = replica.findRow('packages', params.renewId);
+    const student = replica.findRow(
+      'students',
+      linkedSession?.studentId ?? renewedPackage?.studentId ?? params.studentId,
+    );
+    const sessionDate = linkedSession ? getLocalDate(linkedSession.startsAt, timeZone) : today;
+    const startsOn = sessionDate < today ? sessionDate : today;
+    const copiedPackage = renewedPackage ?? findLastSoldPackage(replica, student?.id ?? null);
+    const terms: PackageTerms = copiedPackage
+      ? getRenewalTerms(copiedPackage, startsOn)
+      : { ...FIRST_PACKAGE_TERMS, startsOn, currency: device.getRegionalSettings().currency };
+    return getPackageFormValues(terms, { studentId: student?.id ?? '', shouldMoveSessions: true });
+  });
+  return defaultValues;
+}

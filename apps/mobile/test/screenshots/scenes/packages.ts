@@ -1,0 +1,78 @@
+import { sortPackagesNewestFirst } from '@tutor/domain';
+import { getDemoStudentId } from '../../../../server/dev/demo/demo-students';
+import { createPackage, createStudent, fetchRows } from '../../../../server/test/factories';
+import { createPayment } from '../../../../server/test/payment-factories';
+
+async function openNewestPackage(phone, studentName) {
+  const sessionPackages = sortPackagesNewestFirst(await fetchRows(phone.client, 'packages'));
+  const { id } = sessionPackages.find(({ studentId }) => studentId === getDemoStudentId(studentName));
+  await phone.openPath(`/packages/${id}`);
+}
+
+/** A scene that opens the student's newest package and presses `buttonNames` in order. */
+function createPackageScene(name, studentName, buttonNames) {
+  return {
+    name,
+    async prepare(phone) {
+      await openNewestPackage(phone, studentName);
+      for (const buttonName of buttonNames) await phone.pressButton(buttonName);
+    },
+  };
+}
+
+export const scenes = [
+  { name: 'packages', isPopulated: true, prepare: (phone) => phone.openPath('/packages') },
+  { ...createPackageScene('package-detail', 'Mia Torres', []), isPopulated: true },
+  { ...createPackageScene('package-renewal', 'Noah Kim', ['Renew package']), isPopulated: true },
+  { ...createPackageScene('payment', 'Mia Torres', ['Record payment']), isPopulated: true },
+  createPackageScene('payment-edit', 'Mia Torres', [/Bank transfer/]),
+  {
+    name: 'payment-overpaid',
+    async prepare(phone) {
+      await openNewestPackage(phone, 'Mia Torres');
+      await phone.pressButton('Record payment');
+      await phone.page.getByLabel('Amount (USD)').fill('200,50');
+    },
+  },
+  {
+    name: 'payment-waiting-to-sync',
+    async prepare(phone) {
+      await openNewestPackage(phone, 'Mia Torres');
+      await phone.setConnected(false);
+      await phone.pressButton('Record payment');
+      await phone.pressButton('Save payment');
+    },
+  },
+  createPackageScene('package-cancellation', 'Zoë Bennett', ['Package actions', 'Cancel package']),
+  createPackageScene('package-edit', 'Mia Torres', ['Package actions', 'Edit package']),
+  createPackageScene('package-currency', 'Noah Kim', ['Renew package', 'Currency, USD']),
+  {
+    name: 'package-field-errors',
+    phoneOptions: {},
+    async prepare(phone) {
+      const student = await createStudent(phone.client);
+      await phone.openPath(`/packages/new?studentId=${student.id}`);
+      await phone.page.getByLabel('Days valid').fill('400');
+      await phone.page.getByLabel('Already used').fill('12');
+      await phone.pressButton('Save package');
+    },
+  },
+  {
+    name: 'packages-two-currencies',
+    async prepare(phone) {
+      const studentId = getDemoStudentId('Omar Haddad');
+      const { id: packageId } = await createPackage(phone.client, { studentId, price: '1200.50', currency: 'EUR' });
+      await createPayment(phone.client, { packageId });
+      await phone.openPath('/packages');
+    },
+  },
+  {
+    name: 'packages-filtered',
+    async prepare(phone) {
+      await phone.openPath('/packages');
+      await phone.page.getByRole('checkbox', { name: /^Running low/ }).click();
+    },
+  },
+  { name: 'packages-empty', phoneOptions: {}, prepare: (phone) => phone.openPath('/packages') },
+  { name: 'package-not-found', phoneOptions: {}, prepare: (phone) => phone.openPath('/packages/unknown') },
+];

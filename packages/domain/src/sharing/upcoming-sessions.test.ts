@@ -1,0 +1,29 @@
+import { buildSession, buildStudent } from '../../test/builders';
+import { formatUpcomingSessions } from './upcoming-sessions';
+
+const display = { timeZone: 'America/New_York', today: '2027-01-12', uses24HourClock: true };
+
+test("lists absolute dates and times in the professional's zone", () => {
+  const sessions = [
+    buildSession({ startsAt: '2027-01-12T19:00:00.000Z', location: 'Court 2' }),
+    buildSession({ startsAt: '2027-01-14T01:00:00.000Z', durationMin: 30, type: 'Match review' }),
+  ];
+
+  expect(formatUpcomingSessions({ student: buildStudent(), sessions, display })).toBe(
+    `Upcoming sessions for Mia Torres
+
+Tue, Jan 12, 14:00–15:00
+Private lesson · Court 2
+
+Wed, Jan 13, 20:00–20:30
+Match review`,
+  );
+});
+
+test('includes the link of an online session', () => {
+  const sessions = [buildSession({ location: 'https://meet.example.com/mia' })];
+
+  expect(formatUpcomingSessions({ student: buildStudent(), sessions, display })).toContain(
+    'https://meet.example.com/mia',
+  );
+});
