@@ -1,4 +1,19 @@
-import { addDays, listDates, type FreeIntervalQuery, type Interval } from '@tutor/domain';
+import {
+  addDays,
+  compareStrings,
+  findAffectedSessions,
+  getDateRangeInterval,
+  groupExceptions,
+  LIMITS,
+  listDates,
+  type AvailabilitySlot,
+  type ExceptionPeriod,
+  type ExceptionRange,
+  type FreeIntervalQuery,
+  type Interval,
+  type LocalDate,
+  type Session,
+} from '@tutor/domain';
 import type { Replica } from '../../sync/replica';
 import { listSessionsAroundInterval } from '../sessions/selectors';
 
@@ -14,4 +29,30 @@ export function getFreeIntervalQuery(replica: Replica, timeZone: string, range: 
     rangeStart: range.start,
     rangeEnd: range.end,
   };
+}
+
+/** In start order. */
+export function listWeekdaySlots(replica: Replica, weekday: number): AvailabilitySlot[] {
+  return replica
+    .listRowsByField('availabilitySlots', 'weekday', weekday)
+    .sort((left, right) => compareStrings(left.startTime, right.startTime));
+}
+
+/** Returns the time off that ends on or after `fromDate`. A range in progress includes its earlier dates. */
+export function listExceptionRanges(replica: Replica, fromDate: LocalDate): ExceptionRange[] {
+  const earliestDate = addDays(fromDate, -LIMITS.maxTimeOffDays);
+  const exceptions = replica.listRows('availabilityExceptions').filter(({ date }) => date >= earliestDate);
+  return groupExceptions(exceptions).filter(({ endDate }) => endDate >= fromDate);
+}
+
+/** Returns the range that contains the row with `id`. */
+export function findExceptionRange(replica: Replica, id: string): ExceptionRange | undefined {
+  const exception = replica.findRow('availabilityExceptions', id);
+  return exception ? listExceptionRanges(replica, exception.date).find(({ ids }) => ids.includes(id)) : undefined;
+}
+
+/** In start order. */
+export function listAffectedSessions(replica: Replica, period: ExceptionPeriod, timeZone: string): Session[] {
+  const interval = getDateRangeInterval(period.startDate, period.endDate, timeZone);
+  return findAffectedSessions(listSessionsAroundInterval(replica, interval), period, timeZone);
 }

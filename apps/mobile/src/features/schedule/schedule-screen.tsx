@@ -1,26 +1,28 @@
-import { formatInstantTime, getDayInterval } from '@tutor/domain';
+import { formatDayCaption, formatDayName, formatWeekCaption, formatWeekName } from '@tutor/domain';
 import type { ReactElement } from 'react';
-import { CardList, ListRow, Screen, TabHeader } from '../../ui';
-import { useDisplay, useReplica } from '../../workspace';
-import { listSessionsStartingInInterval } from '../sessions/selectors';
-import { SessionStatusChip } from '../sessions/session-status-chip';
+import { FloatingButton, Screen } from '../../ui';
+import { useDisplay } from '../../workspace';
+import { DayView } from './day-view';
+import { openSessionEditor } from './open-session-editor';
+import { ScheduleHeader } from './schedule-header';
+import { useScheduleNavigation } from './use-schedule-navigation';
+import { useScheduleWeek } from './use-schedule-week';
+import { WeekView } from './week-view';
 
 export function ScheduleScreen(): ReactElement {
-  const replica = useReplica();
-  const display = useDisplay();
+  const { today } = useDisplay();
+  const navigation = useScheduleNavigation();
+  const { mode, selectedDate, weekStartDate } = navigation;
+  const days = useScheduleWeek(weekStartDate);
+  const heading =
+    mode === 'day'
+      ? { title: formatDayName(selectedDate, today), caption: formatDayCaption(selectedDate, today) }
+      : { title: formatWeekName(weekStartDate), caption: formatWeekCaption(days, today) };
+
   return (
-    <Screen scrollable={false} header={<TabHeader title="Today" />}>
-      <CardList
-        items={listSessionsStartingInInterval(replica, getDayInterval(display.today, display.timeZone))}
-        getKey={(session) => session.id}
-        renderItem={(session) => (
-          <ListRow
-            title={replica.getRow('students', session.studentId).name}
-            subtitle={formatInstantTime(session.startsAt, display)}
-            trailing={<SessionStatusChip status={session.status} />}
-          />
-        )}
-      />
+    <Screen scrollable={false} header={<ScheduleHeader {...heading} navigation={navigation} />}>
+      {mode === 'day' ? <DayView navigation={navigation} /> : <WeekView navigation={navigation} days={days} />}
+      <FloatingButton label="New session" onPress={() => openSessionEditor({ date: selectedDate })} />
     </Screen>
   );
 }

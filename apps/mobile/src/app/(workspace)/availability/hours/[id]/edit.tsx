@@ -1,0 +1,1 @@
+export { EditSlotScreen as default } from '../../../../../features/availability/slot-editor-screens';

@@ -1,0 +1,1 @@
+export { NewSlotScreen as default } from '../../../../features/availability/slot-editor-screens';

@@ -1,0 +1,1 @@
+export { EditExceptionScreen as default } from '../../../../../features/availability/exception-editor-screens';

@@ -1,0 +1,1 @@
+export { NewExceptionScreen as default } from '../../../../features/availability/exception-editor-screens';

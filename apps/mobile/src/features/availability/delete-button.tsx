@@ -1,0 +1,19 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { Button, closeScreen, useOverlays } from '../../ui';
+
+type DeleteButtonProps = { label: string; form: { reset(): void }; onDelete: () => Promise<void> };
+
+/** Deletes what the editor shows and closes the editor. */
+export function DeleteButton({ label, form, onDelete }: DeleteButtonProps): ReactElement {
+  const { runAction } = useOverlays();
+
+  async function deleteAndClose(): Promise<void> {
+    // A changed form would ask whether to discard the changes to a deleted row.
+    form.reset();
+    await onDelete();
+    closeScreen();
+  }
+
+  return <Button variant="danger" icon={Trash2} label={label} onPress={() => runAction(deleteAndClose)} />;
+}

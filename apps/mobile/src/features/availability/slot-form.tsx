@@ -1,0 +1,76 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { formatWeekday, listWeekdays, type AvailabilitySlot, type TimeRange } from '@tutor/domain';
+import type { ReactElement } from 'react';
+import { useController, useForm, useFormState, useWatch, type Control } from 'react-hook-form';
+import { FormScreen } from '../../forms';
+import { ChoiceChip, FieldError, Row, RowGroup, Section } from '../../ui';
+import { useDisplay } from '../../workspace';
+import { DeleteButton } from './delete-button';
+import { createSlotSchema, type SlotFormValues } from './form-schemas';
+import { TimeRangeRows } from './time-range-rows';
+
+type SlotFormProps = {
+  title: string;
+  initialValues: SlotFormValues;
+  /** The slots that the entered hours must not overlap. */
+  otherSlots: readonly AvailabilitySlot[];
+  onSubmit: (values: SlotFormValues) => Promise<void>;
+  /** Given for an existing slot, whose weekday is fixed. */
+  onDelete?: () => Promise<void>;
+};
+
+export function SlotForm({ title, initialValues, otherSlots, onSubmit, onDelete }: SlotFormProps): ReactElement {
+  const schema = createSlotSchema(otherSlots, useDisplay());
+  const form = useForm({ resolver: valibotResolver(schema), defaultValues: initialValues, mode: 'onChange' });
+  const { control } = form;
+  const [startTime, endTime] = useWatch({ control, name: ['startTime', 'endTime'] });
+  const { errors } = useFormState({ control });
+
+  function changeTime(field: keyof TimeRange, time: string): void {
+    form.setValue(field, time, { shouldDirty: true });
+    void form.trigger();
+  }
+
+  return (
+    <FormScreen title={title} submitLabel="Save hours" form={form} onSubmit={onSubmit}>
+      {!onDelete && <WeekdaysField control={control} />}
+      <Section title="Hours">
+        <RowGroup>
+          <TimeRangeRows range={{ startTime, endTime }} onChange={changeTime} />
+        </RowGroup>
+        <FieldError message={errors.endTime?.message} />
+      </Section>
+      {onDelete && <DeleteButton label="Delete hours" form={form} onDelete={onDelete} />}
+    </FormScreen>
+  );
+}
+
+function WeekdaysField({ control }: { control: Control<SlotFormValues> }): ReactElement {
+  const weekdays = listWeekdays(useDisplay().firstWeekday);
+  const { field, fieldState } = useController({ control, name: 'weekdays', rules: { deps: 'endTime' } });
+  const { value: selectedWeekdays, onChange } = field;
+
+  function toggleWeekday(weekday: number): void {
+    const isSelected = selectedWeekdays.includes(weekday);
+    onChange(isSelected ? selectedWeekdays.filter((other) => other !== weekday) : [...selectedWeekdays, weekday]);
+  }
+
+  return (
+    <Section title="Every week on">
+      <Row wrap gap="xs">
+        {weekdays.map((weekday) => (
+          <ChoiceChip
+            key={weekday}
+            grow
+            multiple
+            label={formatWeekday(weekday, 'ddd')}
+            accessibilityLabel={formatWeekday(weekday)}
+            selected={selectedWeekdays.includes(weekday)}
+            onPress={() => toggleWeekday(weekday)}
+          />
+        ))}
+      </Row>
+      <FieldError message={fieldState.error?.message} />
+    </Section>
+  );
+}

@@ -1,0 +1,119 @@
+import { addDays, countDaysBetween, type LocalDate } from '@tutor/domain';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  FlatList,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+  type StyleProp,
+  type ViewStyle,
+  type ViewToken,
+} from 'react-native';
+
+/** The list has this many pages on each side of its anchor date. Scroll offsets lose precision in a much longer one. */
+const PAGE_RADIUS = 200;
+const PAGE_OFFSETS = Array.from({ length: 2 * PAGE_RADIUS + 1 }, (_, index) => index - PAGE_RADIUS);
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60 };
+
+type DatePagerProps = {
+  /** The first date of the visible page. */
+  date: LocalDate;
+  daysPerPage: number;
+  onDateChange: (date: LocalDate) => void;
+  renderPage: (date: LocalDate) => ReactElement;
+  /** Must give the pager a height. */
+  style: StyleProp<ViewStyle>;
+};
+
+type PageSize = { width: number; height?: number };
+
+/** Pages through dates by swiping. Only the visible page and its two neighbours are mounted. */
+export function DatePager({ style, onDateChange, ...props }: DatePagerProps): ReactElement {
+  const { date, daysPerPage } = props;
+  // The window's width is an estimate that lets the first frame have content.
+  const [pageSize, setPageSize] = useState<PageSize>({ width: useWindowDimensions().width });
+  const [anchor, setAnchor] = useState({ date, jumpCount: 0 });
+  const [scrolledDate, setScrolledDate] = useState(date);
+  const countPagesFrom = (otherDate: LocalDate): number => Math.abs(countDaysBetween(otherDate, date)) / daysPerPage;
+
+  // A distant page is not mounted and cannot be scrolled to, so a jump starts a new list around it.
+  if (countPagesFrom(scrolledDate) > 1 || countPagesFrom(anchor.date) >= PAGE_RADIUS) {
+    setAnchor({ date, jumpCount: anchor.jumpCount + 1 });
+  }
+  if (date !== scrolledDate) setScrolledDate(date);
+
+  function handleSwipe(swipedDate: LocalDate): void {
+    setScrolledDate(swipedDate);
+    onDateChange(swipedDate);
+  }
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen that is covered by another one can report a size of zero.
+    if (layout.width > 0) setPageSize({ width: layout.width, height: layout.height });
+  }
+
+  return (
+    <View style={style} onLayout={handleLayout}>
+      <PageList
+        key={`${anchor.jumpCount}:${pageSize.width}`}
+        {...props}
+        onDateChange={handleSwipe}
+        anchorDate={anchor.date}
+        pageSize={pageSize}
+      />
+    </View>
+  );
+}
+
+type PageListProps = Omit<DatePagerProps, 'style'> & { anchorDate: LocalDate; pageSize: PageSize };
+
+function PageList({ date, daysPerPage, onDateChange, renderPage, anchorDate, pageSize }: PageListProps): ReactElement {
+  const pageIndex = PAGE_RADIUS + countDaysBetween(anchorDate, date) / daysPerPage;
+  const [initialIndex] = useState(pageIndex);
+  const visibleIndexRef = useRef(pageIndex);
+  const listRef = useRef<FlatList<number>>(null);
+
+  useEffect(() => {
+    if (pageIndex === visibleIndexRef.current) return;
+    visibleIndexRef.current = pageIndex;
+    listRef.current?.scrollToIndex({ index: pageIndex, animated: false });
+  }, [pageIndex]);
+
+  // `FlatList` requires the same viewability callback for its whole life.
+  const onDateChangeRef = useRef(onDateChange);
+  useEffect(() => {
+    onDateChangeRef.current = onDateChange;
+  });
+  const handleViewableItemsChanged = useCallback(
+    ({ viewableItems: [page] }: { viewableItems: ViewToken<number>[] }) => {
+      if (!page || page.index === visibleIndexRef.current) return;
+      visibleIndexRef.current = page.item + PAGE_RADIUS;
+      onDateChangeRef.current(addDays(anchorDate, page.item * daysPerPage));
+    },
+    [anchorDate, daysPerPage],
+  );
+
+  return (
+    <FlatList
+      ref={listRef}
+      horizontal
+      pagingEnabled
+      showsHorizontalScrollIndicator={false}
+      scrollsToTop={false}
+      data={PAGE_OFFSETS}
+      keyExtractor={String}
+      getItemLayout={(_data, index) => ({ index, length: pageSize.width, offset: pageSize.width * index })}
+      initialScrollIndex={initialIndex}
+      initialNumToRender={1}
+      maxToRenderPerBatch={1}
+      windowSize={2}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={handleViewableItemsChanged}
+      renderItem={({ item: pageOffset, index }) => (
+        <View collapsable={false} aria-hidden={index !== pageIndex} style={pageSize}>
+          {renderPage(addDays(anchorDate, pageOffset * daysPerPage))}
+        </View>
+      )}
+    />
+  );
+}

@@ -1,0 +1,127 @@
+import { formatLocation, isOnlineLocation, type Session } from '@tutor/domain';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar, Button, Card, Column, createThemedStyles, Icon, RADII, Row, SPACING, Text, Touchable } from '../../ui';
+import { useReplica } from '../../workspace';
+import { findPreviousRecord } from '../session-records/selectors';
+import { SESSION_STATUS_CHIPS, SessionStatusChip } from '../sessions/session-status-chip';
+import { SyncMark } from '../sync-status/sync-mark';
+
+type SessionCardProps = {
+  session: Session;
+  /** For the accessible name. The visible time is outside the card. */
+  timeText: string;
+  /** True for the session that is in progress or next. */
+  isHighlighted: boolean;
+  /** Adds a "Mark completed" button. */
+  onComplete?: () => void;
+};
+
+export function SessionCard({ session, timeText, isHighlighted, onComplete }: SessionCardProps): ReactElement {
+  const styles = useStyles();
+  const replica = useReplica();
+  const { id, status, type, location } = session;
+  const student = replica.getRow('students', session.studentId);
+  const nextSteps = isHighlighted ? findPreviousRecord(replica, session)?.record.nextSteps : null;
+  const isCancelled = status === 'cancelled';
+  const labelParts = [
+    student.name,
+    timeText,
+    type,
+    location && formatLocation(location),
+    SESSION_STATUS_CHIPS[status].label,
+    nextSteps && `From last time: ${nextSteps}`,
+  ];
+
+  return (
+    <Card style={[styles.card, isHighlighted && styles.highlightedCard]}>
+      <Touchable
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        onPress={() => router.push(`/sessions/${id}`)}
+        style={styles.content}
+      >
+        <Row style={styles.summary}>
+          <Avatar person={student} size={36} />
+          <Column grow gap="xxs">
+            <Row gap="xs">
+              <Text
+                variant="rowTitle"
+                color={isCancelled ? 'onSurfaceVariant' : 'onSurface'}
+                numberOfLines={2}
+                style={[styles.name, isCancelled && styles.cancelledName]}
+              >
+                {student.name}
+              </Text>
+              <SessionStatusChip status={status} />
+            </Row>
+            <Row gap="xs">
+              <SessionDetails session={session} />
+              <SyncMark rowId={id} />
+            </Row>
+          </Column>
+        </Row>
+        {nextSteps ? (
+          <View style={styles.nextSteps}>
+            <Text variant="secondary" numberOfLines={4}>
+              <Text variant="secondaryStrong">From last time:</Text> {nextSteps}
+            </Text>
+          </View>
+        ) : null}
+      </Touchable>
+      {onComplete && (
+        <View style={styles.action}>
+          <Button
+            compact
+            variant="tonal"
+            icon={Check}
+            label="Mark completed"
+            accessibilityLabel={`Mark completed: ${student.name}`}
+            onPress={onComplete}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+/** The type and the location, or the reason for a cancellation. */
+function SessionDetails({ session: { type, location, cancelReason } }: { session: Session }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row grow wrap gap="none" style={styles.details}>
+      <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1} style={styles.detail}>
+        {cancelReason ?? type}
+      </Text>
+      {location && !cancelReason ? (
+        <Row gap="xxs" style={styles.detail}>
+          <Icon icon={isOnlineLocation(location) ? Video : MapPin} size={13} />
+          <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1} style={styles.detail}>
+            {formatLocation(location)}
+          </Text>
+        </Row>
+      ) : null}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { padding: 0, gap: 0 },
+  highlightedCard: { borderColor: colors.primary },
+  content: { gap: SPACING.sm, padding: SPACING.md },
+  summary: { gap: 10 },
+  name: { flex: 1 },
+  cancelledName: { textDecorationLine: 'line-through' },
+  details: { columnGap: SPACING.sm },
+  detail: { flexShrink: 1, maxWidth: '100%' },
+  nextSteps: {
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.block,
+    backgroundColor: colors.background,
+  },
+  action: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+}));

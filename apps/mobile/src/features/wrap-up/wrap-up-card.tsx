@@ -1,0 +1,70 @@
+import { formatIntervalTimes, getSessionInterval, hasUsableCredit, type Session } from '@tutor/domain';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAdapters } from '../../adapters/adapters-context';
+import { Avatar, Button, Card, ListRow, Row, SPACING } from '../../ui';
+import { useDisplay, useReplica } from '../../workspace';
+import { useSessionStatus } from '../sessions/use-session-status';
+
+type WrapUpCardProps = {
+  session: Session;
+  /** Called in place of the one-tap completion when the session's package has no usable credit. */
+  onCompleteWithoutCredit: (session: Session) => void;
+};
+
+export function WrapUpCard({ session, onCompleteWithoutCredit }: WrapUpCardProps): ReactElement {
+  const replica = useReplica();
+  const display = useDisplay();
+  const { device } = useAdapters();
+  const { changeStatus } = useSessionStatus();
+  const student = replica.getRow('students', session.studentId);
+
+  function completeSession(): void {
+    const sessionPackage = replica.findRow('packages', session.packageId);
+    if (sessionPackage && !hasUsableCredit(sessionPackage, session, display.timeZone)) {
+      onCompleteWithoutCredit(session);
+      return;
+    }
+    device.playSuccessHaptic();
+    changeStatus(session, { status: 'completed' });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        title={student.name}
+        subtitle={`${formatIntervalTimes(getSessionInterval(session), display)} · ${session.type}`}
+        leading={<Avatar person={student} size={40} />}
+        onPress={() => router.push(`/sessions/${session.id}`)}
+      />
+      <Row style={styles.actions}>
+        <Button
+          grow
+          compact
+          variant="neutral"
+          icon={UserX}
+          label="No-show"
+          accessibilityLabel={`No-show: ${student.name}`}
+          onPress={() => changeStatus(session, { status: 'no_show' })}
+        />
+        <Button
+          grow
+          compact
+          variant="tonal"
+          icon={Check}
+          label="Completed"
+          accessibilityLabel={`Completed: ${student.name}`}
+          onPress={completeSession}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  actions: { paddingHorizontal: 14, paddingBottom: SPACING.md },
+});
