@@ -1,1 +1,4 @@
-export {};
+export * from './assistant-turn';
+export * from './context';
+export * from './summary-prompt';
+export * from './time-search';

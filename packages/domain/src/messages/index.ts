@@ -1,1 +1,3 @@
 export * from './message';
+export * from './shared-message';
+export * from './transitions';

@@ -3,12 +3,9 @@ import type { Instant } from '../time';
 export const MESSAGE_KINDS = ['note', 'question', 'plan', 'update'] as const;
 export type MessageKind = (typeof MESSAGE_KINDS)[number];
 
-export type Message = {
-  id: string;
-  studentId: string;
-  kind: MessageKind;
-  body: string;
-  sessionId: string | null;
-  videoId: string | null;
-  createdAt: Instant;
-};
+export type MessageContent = { kind: MessageKind; body: string; sessionId: string | null; videoId: string | null };
+
+export type Message = MessageContent & { id: string; studentId: string; createdAt: Instant };
+
+export type CreateMessageInput = Partial<MessageContent> & Pick<Message, 'id' | 'studentId' | 'kind' | 'body'>;
+export type UpdateMessageInput = Partial<MessageContent>;

@@ -1,1 +1,3 @@
+export * from './recap';
 export * from './session-record';
+export * from './transitions';

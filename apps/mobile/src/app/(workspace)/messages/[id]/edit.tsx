@@ -1,0 +1,1 @@
+export { EditMessageScreen as default } from '../../../../features/messages/message-editor-screens';

@@ -1,0 +1,1 @@
+export { EditRecordScreen as default } from '../../../../features/session-records/record-editor-screens';

@@ -1,0 +1,1 @@
+export { NewRecordScreen as default } from '../../../features/session-records/record-editor-screens';

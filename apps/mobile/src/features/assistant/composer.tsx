@@ -1,0 +1,70 @@
+import { LIMITS } from '@tutor/domain';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import * as v from 'valibot';
+import { createTextSchema } from '../../forms';
+import { BareInput, createThemedStyles, FieldError, IconButton, MIN_TOUCH_SIZE, RADII, Row, SPACING } from '../../ui';
+import { useIsOnline } from '../../workspace';
+
+const promptSchema = createTextSchema(LIMITS.maxTextLength);
+
+type ComposerProps = {
+  contextChip: ReactNode;
+  text: string;
+  canSend: boolean;
+  onChangeText: (text: string) => void;
+  onSend: () => void;
+};
+
+export function Composer({ contextChip, text, canSend, onChangeText, onSend }: ComposerProps): ReactElement {
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const { issues } = v.safeParse(promptSchema, text);
+  return (
+    <View style={styles.composer}>
+      {contextChip}
+      <Row align="flex-end">
+        <BareInput
+          aria-label="Ask the assistant"
+          placeholder={isOnline ? 'Ask about notes or times' : 'Available when online'}
+          multiline
+          editable={isOnline}
+          value={text}
+          onChangeText={onChangeText}
+          style={styles.input}
+        />
+        <IconButton
+          icon={ArrowUp}
+          label="Send"
+          color="onPrimary"
+          fill="primary"
+          disabled={!canSend || text.trim() === '' || issues !== undefined}
+          onPress={onSend}
+        />
+      </Row>
+      <FieldError message={issues?.[0].message} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  composer: {
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingTop: SPACING.xxs,
+    paddingBottom: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADII.card,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  input: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxHeight: MIN_TOUCH_SIZE * 2.5,
+    paddingLeft: 6,
+    paddingTop: SPACING.md,
+    textAlignVertical: 'top',
+  },
+}));

@@ -1,0 +1,74 @@
+import { formatMonthDay, formatRelativeInstant, getLocalDate, type Instant, type Message } from '@tutor/domain';
+import { router } from 'expo-router';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Card, IconButton, Row, SPACING, StatusChip, Text } from '../../ui';
+import { useDisplay, useReplica } from '../../workspace';
+import { SyncMark } from '../sync-status/sync-mark';
+import { MESSAGE_KIND_DISPLAY } from './message-kinds';
+import { findMessageLinks } from './selectors';
+
+type MessageCardProps = { message: Message; onOpenActions: (message: Message) => void };
+
+export function MessageCard({ message, onOpenActions }: MessageCardProps): ReactElement {
+  const display = useDisplay();
+  const { label, tone } = MESSAGE_KIND_DISPLAY[message.kind];
+  return (
+    <Card>
+      <Row style={styles.header}>
+        <StatusChip label={label} tone={tone} />
+        <Text variant="secondary" color="onSurfaceVariant" style={styles.date}>
+          {formatRelativeInstant(message.createdAt, display)}
+        </Text>
+        <SyncMark rowId={message.id} />
+        <IconButton
+          icon={Ellipsis}
+          label={`${label} options`}
+          color="onSurfaceVariant"
+          onPress={() => onOpenActions(message)}
+        />
+      </Row>
+      <Text>{message.body}</Text>
+      <LinkButtons message={message} />
+    </Card>
+  );
+}
+
+function LinkButtons({ message }: { message: Message }): ReactElement | null {
+  const { timeZone, today } = useDisplay();
+  const { session, video } = findMessageLinks(useReplica(), message);
+  const formatDate = (instant: Instant): string => formatMonthDay(getLocalDate(instant, timeZone), today);
+
+  if (!session && !video) return null;
+  return (
+    <Row wrap>
+      {session && (
+        <Button
+          compact
+          variant="neutral"
+          icon={Calendar}
+          label={`Session · ${formatDate(session.startsAt)}`}
+          onPress={() => router.push(`/sessions/${session.id}`)}
+        />
+      )}
+      {video && (
+        <Button
+          compact
+          variant="neutral"
+          icon={Video}
+          label={`Video · ${formatDate(video.recordedAt)}`}
+          onPress={() => router.push(`/videos/${video.id}`)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The button's touch target extends into the card's padding, so the row is only as tall as the chip.
+  header: { marginVertical: -SPACING.sm, marginRight: -SPACING.sm },
+  date: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import { compareStrings, formatPosition, formatRelativeInstant } from '@tutor/domain';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactElement } from 'react';
+import { EmptyState } from '../../ui';
+import { useDisplay, useReplica } from '../../workspace';
+import { LinkPickerSheet, type LinkPickerProps } from './link-picker-sheet';
+
+export function VideoPickerSheet({ studentId, ...pickerProps }: LinkPickerProps): ReactElement {
+  const display = useDisplay();
+  const videos = useReplica()
+    .listRowsByField('videos', 'studentId', studentId)
+    .sort((left, right) => compareStrings(right.recordedAt, left.recordedAt));
+
+  return (
+    <LinkPickerSheet
+      {...pickerProps}
+      title="Choose a video"
+      clearLabel="No video"
+      icon={Video}
+      rows={videos}
+      describeRow={({ recordedAt, durationS }) => ({
+        title: formatRelativeInstant(recordedAt, display),
+        subtitle: `${formatPosition(durationS)} long`,
+      })}
+      emptyState={
+        <EmptyState
+          icon={Video}
+          tone="neutral"
+          title="No videos yet"
+          message="Videos you record or upload for this student appear here."
+        />
+      }
+    />
+  );
+}
