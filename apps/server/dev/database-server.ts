@@ -2,8 +2,7 @@ import { randomBytes } from 'node:crypto';
 import path from 'node:path';
 import dotenv from 'dotenv';
 import { Client, escapeIdentifier, type QueryResult } from 'pg';
-
-const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/tutor_dev';
+import { DEFAULT_DATABASE_URL } from '../src/admin/default-database-url';
 
 /** The database address for development and tests. */
 export function getDevDatabaseUrl(): string {

@@ -10,7 +10,12 @@ export type ServerConfig = {
   /** The origin that clients reach. Defaults to the listening address. */
   publicUrl?: string;
   trustedProxyCount: number;
+  /** Per client address and process. */
+  maxRequestsPerMinute?: number;
 };
+
+// Many phones can share one carrier address, and each may send a long queue at once.
+export const DEFAULT_MAX_REQUESTS_PER_MINUTE = 30_000;
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_DISTINCT_SECRET_CHARACTERS = 10;
@@ -35,6 +40,7 @@ const environmentSchema = z.object({
   HOST: requiredTextSchema.default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  MAX_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(DEFAULT_MAX_REQUESTS_PER_MINUTE),
 });
 
 export type Environment = z.infer<typeof environmentSchema>;
@@ -71,5 +77,6 @@ export function createServerConfig(environment: Environment): ServerConfig {
     port: environment.PORT,
     publicUrl: environment.PUBLIC_URL,
     trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
+    maxRequestsPerMinute: environment.MAX_REQUESTS_PER_MINUTE,
   };
 }

@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
-import type { ServerConfig } from './config';
+import { DEFAULT_MAX_REQUESTS_PER_MINUTE, type ServerConfig } from './config';
 import { connectDatabase } from './database/connection';
 import { startSocketServer } from './features/sync/socket-server';
+import { createUploadLocker } from './features/videos/upload-locker';
 import { createHttpApp } from './http/create-http-app';
 import { importSigningKey } from './http/tokens';
 import { startJobRunner } from './jobs/job-runner';
@@ -33,8 +34,9 @@ export async function createServer(config: ServerConfig, adapters: ServerAdapter
   const services: Services = {
     ...adapters,
     ...connectDatabase(config.databaseUrl, adapters.logger),
-    config: { ...config, publicUrl: config.publicUrl ?? url },
+    config: { maxRequestsPerMinute: DEFAULT_MAX_REQUESTS_PER_MINUTE, ...config, publicUrl: config.publicUrl ?? url },
     signingKey,
+    uploadLocker: createUploadLocker(config.databaseUrl, adapters.logger),
   };
   const handleRequest = createHttpApp(services, ROUTES).callback();
   httpServer.on('request', (request, response) => void handleRequest(request, response));
@@ -55,7 +57,7 @@ export async function createServer(config: ServerConfig, adapters: ServerAdapter
       await Promise.all([once(httpServer.close(), 'close'), stopSocketServer(), stopJobRunner?.()]);
       clearTimeout(shutdownTimer);
       clearInterval(idleTimer);
-      await services.pool.end();
+      await Promise.all([services.pool.end(), services.uploadLocker.close()]);
     },
   };
 }

@@ -9,6 +9,7 @@ import { healthRoutes } from './features/health/routes';
 import { messageRoutes } from './features/messages/routes';
 import { notificationJobs } from './features/notifications/jobs';
 import { notificationRoutes } from './features/notifications/routes';
+import { createOpenApiRoute } from './features/openapi/routes';
 import { paymentRoutes } from './features/payments/routes';
 import { professionalRoutes } from './features/professionals/routes';
 import { packageRoutes } from './features/session-packages/routes';
@@ -25,7 +26,7 @@ import { videoRoutes } from './features/videos/routes';
 import type { Route } from './http/route';
 import type { Job } from './jobs/job';
 
-export const ROUTES: readonly Route[] = [
+const FEATURE_ROUTES: readonly Route[] = [
   ...accountDeletionRoutes,
   ...assistantRoutes,
   ...authRoutes,
@@ -47,5 +48,7 @@ export const ROUTES: readonly Route[] = [
   ...videoReviewRoutes,
   ...videoRoutes,
 ];
+
+export const ROUTES: readonly Route[] = [...FEATURE_ROUTES, createOpenApiRoute(FEATURE_ROUTES)];
 
 export const JOBS: readonly Job[] = [...authJobs, ...notificationJobs, ...syncJobs, ...videoJobs];

@@ -7,6 +7,7 @@ import type { Mailer } from './adapters/mailer';
 import type { PushSender } from './adapters/push-sender';
 import type { ServerConfig } from './config';
 import type { Database } from './database/schema';
+import type { UploadLocker } from './features/videos/upload-locker';
 
 /** Everything outside the process except PostgreSQL and the media volume. An entry point passes these in. */
 export type ServerAdapters = {
@@ -23,4 +24,5 @@ export type Services = ServerAdapters & {
   database: Database;
   pool: Pool;
   signingKey: webcrypto.CryptoKey;
+  uploadLocker: UploadLocker;
 };

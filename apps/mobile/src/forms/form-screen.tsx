@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 're
 import type { FieldValues } from 'react-hook-form';
 import { closeScreen, Screen, ScreenHeader } from '../ui';
 import { SubmitButton } from './submit-button';
-import { useDiscardPrompt } from './use-discard-prompt';
+import { useDiscardPrompt, type CloseWithChangesHandler } from './use-discard-prompt';
 import { useFormSubmission, type SubmissionOptions } from './use-form-submission';
 
 type FormScreenProps<Values extends FieldValues, Output> = SubmissionOptions<Values, Output> & {
@@ -11,6 +11,8 @@ type FormScreenProps<Values extends FieldValues, Output> = SubmissionOptions<Val
   headerAction?: ReactNode;
   /** Navigates away after a successful save. Defaults to closing the screen. */
   onSaved?: () => void;
+  /** Replaces the "Discard changes?" confirmation. */
+  onCloseWithChanges?: CloseWithChangesHandler;
   children: ReactNode;
 };
 
@@ -19,7 +21,7 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
   const { title, submitLabel, headerAction, onSaved = closeScreen, children } = props;
   const submission = useFormSubmission(props);
   const { isDirty, isSaved } = submission;
-  useDiscardPrompt(isDirty && !isSaved);
+  useDiscardPrompt(isDirty && !isSaved, props.onCloseWithChanges);
 
   // Navigating from an effect lets the discard prompt switch off first.
   const handleSaved = useEffectEvent(onSaved);

@@ -10,13 +10,18 @@ export const DISCARD_CONFIRMATION: ConfirmationRequest = {
   isDestructive: true,
 };
 
+/** Decides what happens to unsaved changes, and calls `leaveScreen` when the screen may close. */
+export type CloseWithChangesHandler = (leaveScreen: () => void) => void;
+
 /** Asks before the screen closes by its button, Android's back button or the iOS back swipe. */
-export function useDiscardPrompt(hasChanges: boolean): void {
+export function useDiscardPrompt(hasChanges: boolean, onCloseWithChanges?: CloseWithChangesHandler): void {
   const navigation = useNavigation();
   const { requestConfirmation } = useOverlays();
-  usePreventRemove(hasChanges, ({ data }) => {
-    void requestConfirmation(DISCARD_CONFIRMATION).then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
-  });
+
+  async function confirmDiscard(leaveScreen: () => void): Promise<void> {
+    if (await requestConfirmation(DISCARD_CONFIRMATION)) leaveScreen();
+  }
+
+  const handleClose = onCloseWithChanges ?? confirmDiscard;
+  usePreventRemove(hasChanges, ({ data }) => void handleClose(() => navigation.dispatch(data.action)));
 }

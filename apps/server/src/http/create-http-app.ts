@@ -6,10 +6,11 @@ import type { Services } from '../services';
 import { ApiError } from './api-error';
 import { createErrorMiddleware } from './error-response';
 import { createRequestLogMiddleware } from './request-log';
+import { createRequestRateLimitMiddleware } from './request-rate-limit';
 import type { Route } from './route';
 
 export function createHttpApp(services: Services, routes: readonly Route[]): Koa {
-  const { trustedProxyCount } = services.config;
+  const { trustedProxyCount, maxRequestsPerMinute } = services.config;
   const app = new Koa({ proxy: trustedProxyCount > 0, maxIpsCount: trustedProxyCount });
   const router = createRouter(services, routes);
   app.on('error', (error: unknown) => services.logger.warn({ err: error }, 'Response stream failed'));
@@ -18,6 +19,7 @@ export function createHttpApp(services: Services, routes: readonly Route[]): Koa
   // Level 1 gzip shrinks a pull page about fivefold; Brotli and higher levels cost more CPU than the query.
   app.use(compress({ threshold: 2048, gzip: { level: 1 }, br: false, deflate: false }));
   app.use(createErrorMiddleware(services.logger));
+  app.use(createRequestRateLimitMiddleware(maxRequestsPerMinute));
   app.use(refuseUnknownRoute);
   app.use(router.allowedMethods());
   app.use(router.routes());

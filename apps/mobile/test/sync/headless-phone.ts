@@ -1,0 +1,44 @@
+import { createHttpClient } from '../../../server/test/http-client';
+import { TEST_NOW } from '../../../server/test/fake-clock';
+import { forkTestServer } from '../../../server/test/remote/fork-test-server';
+import { waitUntil } from '../../../server/test/wait-until';
+import { AccountManager } from '../../src/account/account-manager';
+import { MUTATION_DEFINITIONS } from '../../src/features/mutation-definitions';
+import { createFakeCoreAdapters } from '../adapters/fake-core-adapters';
+
+export function setUpSyncServer() {
+  const server = {
+    createClient: async () => createHttpClient(server.url, await server.call('createAccount')),
+  };
+  beforeAll(async () => {
+    Object.assign(server, await forkTestServer());
+  });
+  beforeEach(() => server.call('setNow', TEST_NOW));
+  afterAll(() => server.close());
+  return server;
+}
+
+/** The app without React: the real account manager and sync engine, signed in as the account of `client`. */
+export async function startHeadlessPhone(client) {
+  const adapters = createFakeCoreAdapters(client.baseUrl);
+  const accountManager = new AccountManager(adapters, MUTATION_DEFINITIONS);
+  const getEngine = () => accountManager.authStore.getState().account.syncEngine;
+  await accountManager.signIn(client);
+  await getEngine().runSync();
+
+  return {
+    ...adapters,
+    getEngine,
+    getQueueState: () => getEngine().queueStore.getState(),
+    listRows: (table) => getEngine().replicaStore.getState().replica.listRows(table),
+    enqueueMutation: (definition, input) => getEngine().enqueueMutation(definition, input),
+    /** Runs one sync cycle and ignores its failure. */
+    attemptSync: () => Promise.allSettled([getEngine().runSync()]),
+    async restartApp() {
+      await accountManager.closeAccount();
+      await accountManager.restoreAccount();
+      await waitUntil(() => ['complete', 'firstSync'].includes(getEngine().statusStore.getState().loadPhase));
+    },
+    stopApp: () => accountManager.closeAccount(),
+  };
+}
