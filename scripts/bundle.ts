@@ -1,0 +1,3 @@
+import { exportNativeBundles } from './expo-cli';
+
+void exportNativeBundles('dist').then(console.log);
