@@ -1,3 +1,4 @@
+import { formatVideoDuration } from '../videos/video-text';
 import { clampNumber } from './frame-geometry';
 
 export type Timeline = { durationS: number; frameRate: number };
@@ -29,11 +30,5 @@ export function alignTimelines(
 /** "0:12.43". Hundredths distinguish consecutive frames at up to 100 frames per second. */
 export function formatPrecisePosition(positionS: number): string {
   const centisecondCount = Math.round(positionS * 100);
-  const secondsText = ((centisecondCount % 6_000) / 100).toFixed(2).padStart(5, '0');
-  return `${Math.floor(centisecondCount / 6_000)}:${secondsText}`;
-}
-
-/** "0:12". */
-export function formatPosition(positionS: number): string {
-  return formatPrecisePosition(positionS).slice(0, -3);
+  return `${formatVideoDuration(centisecondCount / 100)}.${String(centisecondCount % 100).padStart(2, '0')}`;
 }

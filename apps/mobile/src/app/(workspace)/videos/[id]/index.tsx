@@ -1,0 +1,1 @@
+export { VideoReviewScreen as default } from '../../../../features/video-review/video-review-screen';

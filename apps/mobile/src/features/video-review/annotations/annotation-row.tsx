@@ -1,0 +1,65 @@
+import { describeDrawing, formatVideoDuration, type Annotation } from '@tutor/domain';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Column, createThemedStyles, Icon, IconButton, Row, SPACING, StatusChip, Text, Touchable } from '../../../ui';
+import { SyncMark } from '../../sync-status/sync-mark';
+import { isPausedAtPosition, pauseAtPosition, type Playback, type PlaybackState } from '../playback/playback';
+
+const HIGHLIGHT_DURATION_S = 2;
+
+type AnnotationRowProps = { annotation: Annotation; playback: Playback; onOpenMenu: (annotation: Annotation) => void };
+
+export function AnnotationRow({ annotation, playback, onOpenMenu }: AnnotationRowProps): ReactElement {
+  const styles = useStyles();
+  const { id, atSeconds, text, drawing } = annotation;
+  const isHighlighted = useStore(playback.store, (state) => isCurrentPosition(state, atSeconds));
+  const positionText = formatVideoDuration(atSeconds);
+
+  return (
+    <Row gap="none" style={[styles.row, isHighlighted && styles.highlightedRow]}>
+      <Touchable onPress={() => pauseAtPosition(playback, atSeconds)} style={styles.content}>
+        <StatusChip label={positionText} tone="primary" />
+        <Column grow>
+          {text !== '' && <Text>{text}</Text>}
+          {drawing && (
+            <Row gap="xs">
+              <Icon icon={PenLine} size={14} color="annotation" />
+              <Text variant="secondary" color="annotation" style={styles.drawingText}>
+                {describeDrawing(drawing)}
+              </Text>
+            </Row>
+          )}
+        </Column>
+        <SyncMark rowId={id} />
+      </Touchable>
+      <IconButton
+        icon={Ellipsis}
+        color="onSurfaceVariant"
+        label={`Options for the note at ${positionText}`}
+        onPress={() => onOpenMenu(annotation)}
+      />
+    </Row>
+  );
+}
+
+function isCurrentPosition(state: PlaybackState, atSeconds: number): boolean {
+  if (!state.isPlaying) return isPausedAtPosition(state, atSeconds);
+  return state.positionS >= atSeconds && state.positionS < atSeconds + HIGHLIGHT_DURATION_S;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { paddingRight: SPACING.xxs },
+  highlightedRow: { backgroundColor: colors.surfaceVariant },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 48,
+    paddingLeft: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  drawingText: { flexShrink: 1 },
+}));

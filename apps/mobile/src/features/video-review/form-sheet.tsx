@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { DISCARD_CONFIRMATION, SubmitButton, useFormSubmission, type SubmissionOptions } from '../../forms';
+import { Sheet, useOverlays } from '../../ui';
+
+type FormSheetProps<Values extends FieldValues, Output> = SubmissionOptions<Values, Output> & {
+  title: string;
+  submitLabel: string;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+/** An editor in a sheet: Save above the keyboard, Retry after a failure, and a question before discarding changes. */
+export function FormSheet<Values extends FieldValues, Output>(props: FormSheetProps<Values, Output>): ReactElement {
+  const { title, submitLabel, onClose, children } = props;
+  const { requestConfirmation } = useOverlays();
+  const submission = useFormSubmission(props);
+
+  async function requestClose(): Promise<void> {
+    if (!submission.isDirty || (await requestConfirmation(DISCARD_CONFIRMATION))) onClose();
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={() => void requestClose()}
+      footer={<SubmitButton submission={submission} label={submitLabel} />}
+    >
+      {children}
+    </Sheet>
+  );
+}
