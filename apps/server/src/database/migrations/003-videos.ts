@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import { createSyncedTable } from '../synced-table';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
@@ -10,8 +10,21 @@ export async function up(database: Kysely<unknown>): Promise<void> {
      duration_s integer not null,
      size_bytes bigint not null,
      upload_status text not null check (upload_status in ('uploading', 'ready', 'failed')),
+     failure_reason text,
      frame_rate double precision,
+     width integer,
+     height integer,
+     has_thumbnail boolean not null default false,
      recorded_at timestamptz not null,
      foreign key (professional_id, student_id) references students`,
   );
+  await sql`
+    create table video_uploads (
+      professional_id uuid not null references professionals on delete cascade,
+      video_id uuid not null,
+      url_issued_at timestamptz not null,
+      primary key (professional_id, video_id),
+      foreign key (professional_id, video_id) references videos on delete cascade
+    );
+  `.execute(database);
 }
