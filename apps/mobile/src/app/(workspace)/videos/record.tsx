@@ -1,0 +1,1 @@
+export { RecordVideoScreen as default } from '../../../features/videos/recorder/record-video-screen';

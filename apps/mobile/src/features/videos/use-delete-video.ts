@@ -1,0 +1,38 @@
+import { formatCount, type Video } from '@tutor/domain';
+import type { Replica } from '../../sync/replica';
+import { useOverlays } from '../../ui';
+import { useEnqueueMutation, useReplica } from '../../workspace';
+import { deleteVideoMutation } from './mutations';
+import { useVideoServices } from './video-services';
+
+/** The returned function asks first, and resolves to whether the video was deleted. */
+export function useDeleteVideo(): (video: Video) => Promise<boolean> {
+  const replica = useReplica();
+  const enqueueMutation = useEnqueueMutation();
+  const { localVideos } = useVideoServices();
+  const { requestConfirmation, showSnackbar } = useOverlays();
+
+  return async ({ id }) => {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this video?',
+      message: `${describeDeletedContent(replica, id)} will be deleted from all your devices. This can't be undone.`,
+      confirmLabel: 'Delete video',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return false;
+    await enqueueMutation(deleteVideoMutation, { id });
+    await localVideos.deleteVideo(id);
+    showSnackbar({ message: 'Video deleted' });
+    return true;
+  };
+}
+
+function describeDeletedContent(replica: Replica, videoId: string): string {
+  const noteCount = replica.listRowsByField('annotations', 'videoId', videoId).length;
+  const analysisCount = replica.listRowsByField('analyses', 'videoId', videoId).length;
+  const countTexts = [
+    ...(noteCount > 0 ? [formatCount(noteCount, 'note')] : []),
+    ...(analysisCount > 0 ? [formatCount(analysisCount, 'analysis', 'analyses')] : []),
+  ];
+  return countTexts.length > 0 ? `The video, with its ${countTexts.join(' and ')},` : 'The video';
+}

@@ -1,0 +1,46 @@
+import { formatLocalDate, getLocalDate, type Video } from '@tutor/domain';
+import { useState, type ReactElement } from 'react';
+import { CardList, Skeleton } from '../../ui';
+import { useDisplay, useIsReplicaComplete, usePullToRefresh, useReplica } from '../../workspace';
+import { VideoActionsSheet } from './video-actions-sheet';
+import { VideoRow } from './video-row';
+
+type VideoListProps = {
+  videos: readonly Video[];
+  /** Leave it out for the videos of one student. */
+  sectionsBy?: 'date' | 'student';
+  header: ReactElement;
+  emptyState: ReactElement;
+};
+
+export function VideoList({ videos, sectionsBy, header, emptyState }: VideoListProps): ReactElement {
+  const replica = useReplica();
+  const { timeZone, today } = useDisplay();
+  const pullToRefresh = usePullToRefresh();
+  const isReplicaComplete = useIsReplicaComplete();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedVideo = replica.findRow('videos', selectedId);
+
+  function getSectionTitle({ studentId, recordedAt }: Video): string {
+    if (sectionsBy === 'student') return replica.getRow('students', studentId).name;
+    const date = getLocalDate(recordedAt, timeZone);
+    return date === today ? 'Today' : formatLocalDate(date, 'MMMM YYYY');
+  }
+
+  return (
+    <>
+      <CardList
+        {...pullToRefresh}
+        items={videos}
+        getKey={(video) => video.id}
+        getSectionTitle={sectionsBy && getSectionTitle}
+        renderItem={(video) => (
+          <VideoRow video={video} showsStudent={sectionsBy === 'date'} onOpenActions={setSelectedId} />
+        )}
+        header={header}
+        emptyState={isReplicaComplete ? emptyState : <Skeleton rowCount={3} />}
+      />
+      {selectedVideo && <VideoActionsSheet video={selectedVideo} onClose={() => setSelectedId(null)} />}
+    </>
+  );
+}
