@@ -62,6 +62,8 @@ export class AccountManager {
     const professional = await this.httpClient.sendRequest<Professional>({ method: 'GET', path: '/v1/me', headers });
     await this.runSerially(async () => {
       await this.accountStorage.saveAccount({ professional, refreshToken });
+      // A form submitted twice signs in twice, and two engines must never share one queue.
+      this.authStore.getState().account?.syncEngine?.stopEngine();
       await this.openAccount({ professional, refreshToken }, accessToken);
     });
   }
@@ -82,13 +84,16 @@ export class AccountManager {
     await Promise.allSettled([this.refreshAccount(), this.revokeSignedOutTokens()]);
   }
 
-  /** Reads the profile and status again. An approved account receives them with its pull. */
-  async refreshAccount(): Promise<void> {
-    const { account } = this.authStore.getState();
-    if (!account) return;
-    const { client, syncEngine } = account;
-    if (syncEngine) return syncEngine.runSync();
+  /** Reads the profile and status again, without waiting for the mutation queue. */
+  async reloadProfessional(): Promise<void> {
+    const client = this.authStore.getState().account?.client;
+    if (!client) return;
     await this.updateProfessional(client, await client.sendRequest<Professional>({ method: 'GET', path: '/v1/me' }));
+  }
+
+  /** An approved account receives its profile and status with the pull. */
+  private refreshAccount(): Promise<void> {
+    return this.authStore.getState().account?.syncEngine?.runSync() ?? this.reloadProfessional();
   }
 
   private async revokeSignedOutTokens(): Promise<void> {
@@ -110,12 +115,15 @@ export class AccountManager {
   }
 
   private updateProfessional(client: AccountClient, fields: Partial<Professional>): Promise<void> {
-    return this.runForClient(client, async (account) => {
-      const professional = { ...account.professional, ...fields };
-      if (JSON.stringify(professional) === JSON.stringify(account.professional)) return;
-      await this.setAccount(client, professional, account.syncEngine);
-      await this.accountStorage.saveProfessional(professional);
-    });
+    return this.runForClient(client, (account) =>
+      this.applyProfessional(account, { ...account.professional, ...fields }),
+    );
+  }
+
+  private async applyProfessional(account: Account, professional: Professional): Promise<void> {
+    if (JSON.stringify(professional) === JSON.stringify(account.professional)) return;
+    await this.setAccount(account.client, professional, account.syncEngine);
+    await this.accountStorage.saveProfessional(professional);
   }
 
   private async setAccount(
@@ -146,7 +154,11 @@ export class AccountManager {
       professionalId,
       definitions: this.definitions,
       getTimeZone: () => this.authStore.getState().account?.timeZone ?? initialTimeZone,
-      onProfessional: (professional) => this.updateProfessional(client, professional),
+      onProfessional: (professional) =>
+        this.runForClient(client, async (account) => {
+          // A pull answered before a suspension can arrive after it, and must not reopen the data screens.
+          if (account.syncEngine) await this.applyProfessional(account, professional);
+        }),
     });
   }
 

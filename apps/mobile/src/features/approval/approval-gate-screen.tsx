@@ -1,11 +1,85 @@
+import { PROFILE_EDITING_STATUSES, type AccountStatus } from '@tutor/domain';
+import { router } from 'expo-router';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
-import { EmptyState, Screen } from '../../ui';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '../../account/account-context';
+import { Button, Card, Column, Row, RowGroup, Screen, Section, Text } from '../../ui';
+import { AccountDeletionRow } from '../account-deletion/account-deletion-row';
+import { BrandHeader } from '../auth/brand-header';
+import { ScreenIntroduction, type ScreenIntroductionProps } from '../auth/screen-introduction';
+import { useSignOut } from '../auth/use-sign-out';
+import { PushPermissionBanner } from '../notifications/push-permission-banner';
+import { ConnectionBanner } from '../profile/connection-banner';
+import { ApplicationSteps } from './application-steps';
+import { useStatusPolling } from './use-status-polling';
 
-export function ApprovalGateScreen(): ReactElement {
+const INTRODUCTIONS: Record<Exclude<AccountStatus, 'approved'>, ScreenIntroductionProps> = {
+  pending: {
+    icon: Hourglass,
+    tone: 'warning',
+    title: 'Your account is under review',
+    message: 'The app opens by itself as soon as you are approved.',
+  },
+  rejected: {
+    icon: CircleX,
+    tone: 'error',
+    title: 'Your application was rejected',
+    message: 'You can still update your profile. If the decision changes, the app opens by itself.',
+  },
+  suspended: {
+    icon: CirclePause,
+    tone: 'error',
+    title: 'Your account is suspended',
+    message: 'Your students, sessions and videos are kept. They return when the suspension is lifted.',
+  },
+};
+
+export function ApprovalGateScreen(): ReactElement | null {
+  const { professional } = useAccount();
+  const { status, statusReason } = professional;
+  const { openSignOutSheet, signOutSheet } = useSignOut();
+  useStatusPolling();
+
+  // The root layout is replacing this screen with the tabs.
+  if (status === 'approved') return null;
   return (
-    <Screen>
-      <EmptyState icon={Hourglass} title="Your account is under review" message="The app opens once it is approved." />
+    <Screen
+      header={<BrandHeader />}
+      footer={
+        <Row align="stretch">
+          <Button grow variant="neutral" label="Sign out" onPress={openSignOutSheet} />
+          {PROFILE_EDITING_STATUSES.includes(status) && (
+            <Button grow label="Edit profile" onPress={() => router.push('/approval/profile')} />
+          )}
+        </Row>
+      }
+    >
+      <ConnectionBanner message="This is your last known status." />
+      <ScreenIntroduction {...INTRODUCTIONS[status]} />
+      {status === 'pending' && (
+        <>
+          <ApplicationSteps professional={professional} />
+          <PushPermissionBanner reason="We'll tell you when you're approved." />
+        </>
+      )}
+      {statusReason !== null && (
+        <Section title="Reason">
+          <Card>
+            <Text selectable>{statusReason}</Text>
+          </Card>
+        </Section>
+      )}
+      <Column justify="flex-end" style={styles.deletion}>
+        <RowGroup>
+          <AccountDeletionRow onPress={() => router.push('/approval/account-deletion')} />
+        </RowGroup>
+      </Column>
+      {signOutSheet}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ deletion: { flexGrow: 1 } });

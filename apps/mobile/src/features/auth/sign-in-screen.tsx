@@ -1,27 +1,71 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { AuthTokens } from '@tutor/domain';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { useAccountManager } from '../../account/account-context';
-import { FormTextField, SubmitButton, useFormSubmission } from '../../forms';
-import { Screen, TabHeader } from '../../ui';
+import { FormTextField, useFormSubmission } from '../../forms';
+import { Button, Column, Row, Screen, SPACING, Text } from '../../ui';
+import { AuthSubmitButton } from './auth-submit-button';
+import { BrandHeader } from './brand-header';
+import { EMAIL_FIELD_PROPS, usePasswordFieldProps } from './credential-field-props';
+import { describeError } from './describe-error';
+import { signInSchema } from './schemas';
+import { SignInIllustration } from './sign-in-illustration';
 
 export function SignInScreen(): ReactElement {
   const accountManager = useAccountManager();
-  const form = useForm({ defaultValues: { email: '', password: '' } });
+  const passwordFieldProps = usePasswordFieldProps('current-password');
+  const form = useForm({ resolver: valibotResolver(signInSchema), defaultValues: { email: '', password: '' } });
   const submission = useFormSubmission({
     form,
+    describeError,
     async onSubmit(body) {
       const request = { method: 'POST', path: '/v1/auth/sign-in', body } as const;
       await accountManager.signIn(await accountManager.httpClient.sendRequest<AuthTokens>(request));
     },
   });
+
+  function openWithEmail(pathname: string): void {
+    router.push({ pathname, params: { email: form.getValues('email') } });
+  }
+
   return (
-    <Screen
-      header={<TabHeader title="Welcome back" />}
-      footer={<SubmitButton submission={submission} label="Sign in" />}
-    >
-      <FormTextField control={form.control} name="email" label="Email" inputMode="email" autoCapitalize="none" />
-      <FormTextField control={form.control} name="password" label="Password" secureTextEntry />
+    <Screen header={<BrandHeader />} footer={<AuthSubmitButton submission={submission} label="Sign in" />}>
+      <SignInIllustration />
+      <Column gap="xs" style={styles.introduction}>
+        <Text role="heading" variant="display">
+          Ready for every session
+        </Text>
+        <Text color="onSurfaceVariant">Your whole practice, even without a signal.</Text>
+      </Column>
+      <Column gap="md">
+        <FormTextField control={form.control} name="email" label="Email" {...EMAIL_FIELD_PROPS} />
+        <FormTextField
+          control={form.control}
+          name="password"
+          label="Password"
+          returnKeyType="go"
+          onSubmitEditing={submission.submitForm}
+          {...passwordFieldProps}
+        />
+        <Row wrap justify="space-between" gap="none" style={styles.links}>
+          <Button
+            compact
+            variant="text"
+            label="Forgot password?"
+            onPress={() => openWithEmail('/sign-in/forgot-password')}
+          />
+          <Button compact variant="text" label="New here? Apply" onPress={() => openWithEmail('/sign-in/apply')} />
+        </Row>
+      </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { paddingHorizontal: SPACING.xs },
+  // Aligns the buttons' text, not their touch areas, with the field labels.
+  links: { marginHorizontal: -SPACING.sm, marginTop: -SPACING.xs, marginBottom: -SPACING.lg },
+});

@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { Icon, IconBadge, ListRow, Row, StatusChip, type IconSource, type Tone } from '../../ui';
+
+export type RowBadge = { label: string; tone: Tone };
+
+type MoreRowProps = { icon: IconSource; tone?: Tone; title: string; badge?: RowBadge; path: string };
+
+export function MoreRow({ icon, tone, title, badge, path }: MoreRowProps): ReactElement {
+  return (
+    <ListRow
+      leading={<IconBadge icon={icon} tone={tone} size={34} />}
+      title={title}
+      accessibilityLabel={badge ? `${title}, ${badge.label}` : title}
+      trailing={
+        <Row>
+          {badge && <StatusChip {...badge} />}
+          <Icon icon={ChevronRight} size={18} />
+        </Row>
+      }
+      onPress={() => router.push(path)}
+    />
+  );
+}
