@@ -22,8 +22,9 @@ export const LIGHT_COLORS = {
   backdrop: 'rgba(8, 11, 10, 0.5)',
   pressed: 'rgba(22, 27, 25, 0.1)',
   shadow: 'rgba(8, 11, 10, 0.22)',
-  /** Drawn over video, so these three are the same in both themes. */
+  /** Drawn over video, so these are the same in both themes. */
   annotation: '#FFC933',
+  recording: '#FF453A',
   mediaBackground: '#000000',
   onMedia: '#FFFFFF',
 };
