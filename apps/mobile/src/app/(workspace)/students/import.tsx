@@ -1,0 +1,1 @@
+export { StudentImportScreen as default } from '../../../features/student-import/student-import-screen';
