@@ -1,0 +1,68 @@
+import { getDemoStudentId } from '../../../../server/dev/demo/demo-students';
+import { fetchRows } from '../../../../server/test/factories';
+import { createMessage } from '../../../../server/test/record-factories';
+
+const MIA_ID = getDemoStudentId('Mia Torres');
+const THREAD_PATH = `/students/${MIA_ID}?tab=thread`;
+
+async function createLinkedMessage({ client }) {
+  const findRowId = async (table) => (await fetchRows(client, table)).find(({ studentId }) => studentId === MIA_ID)?.id;
+  return createMessage(client, {
+    studentId: MIA_ID,
+    kind: 'update',
+    body: 'The knee bend on the backhand is much deeper than in November.',
+    sessionId: await findRowId('sessions'),
+    videoId: await findRowId('videos'),
+  });
+}
+
+function scrollToThread({ page }) {
+  return page.getByRole('tab', { name: 'Thread' }).evaluate((tab) => tab.scrollIntoView());
+}
+
+export const scenes = [
+  {
+    name: 'thread',
+    isPopulated: true,
+    async prepare(phone) {
+      await createLinkedMessage(phone);
+      await phone.openPath(THREAD_PATH);
+      await phone.page.getByText(/knee bend/).waitFor();
+      await scrollToThread(phone);
+    },
+  },
+  {
+    name: 'message-editor',
+    isPopulated: true,
+    prepare: async (phone) => phone.openPath(`/messages/${(await createLinkedMessage(phone)).id}/edit`),
+  },
+  {
+    name: 'thread-empty',
+    async prepare(phone) {
+      await phone.openPath(`/students/${getDemoStudentId('Noah Kim')}?tab=thread`);
+      await phone.page.getByText('Nothing in the thread yet').waitFor();
+      await scrollToThread(phone);
+    },
+  },
+  {
+    name: 'thread-message-actions',
+    async prepare(phone) {
+      await phone.openPath(THREAD_PATH);
+      await phone.pressButton('Plan options');
+    },
+  },
+  {
+    name: 'message-editor-field-errors',
+    async prepare(phone) {
+      await phone.openPath(`/messages/new?studentId=${MIA_ID}`);
+      await phone.pressButton('Save note');
+    },
+  },
+  {
+    name: 'message-editor-session-picker',
+    async prepare(phone) {
+      await phone.openPath(`/messages/new?studentId=${MIA_ID}`);
+      await phone.pressButton('Session, None');
+    },
+  },
+];
