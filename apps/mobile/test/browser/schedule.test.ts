@@ -78,19 +78,19 @@ test('swiping right shows the previous week', async () => {
 
 test('swiping the week strip shows the first day of the next week', async () => {
   await phone.openPath('/');
-  await waitForMountedButton(/^Sunday, January 17/);
+  await waitForMountedButton(/^Monday, January 18/);
 
   await swipe({ startX: 360, endX: 40, y: 140 });
 
-  await waitForVisibleBox(/^Sunday, January 17/);
-  expect(await readTitle()).toBe('Go to date, Sunday, Jan 17');
+  await waitForVisibleBox(/^Monday, January 18/);
+  expect(await readTitle()).toBe('Go to date, Monday, Jan 18');
 });
 
-test('a day reached with the arrow is still shown after returning from a session', async () => {
+test('a day chosen in the week strip is still shown after returning from a session', async () => {
   await createSession(phone.client, { startsAt: '2027-01-14T15:00:00.000Z' });
   await phone.openPath('/');
-  await phone.pressButton('Next day');
-  await phone.pressButton('Next day');
+  await phone.pressButton(/^Friday, January 15/);
+  await phone.pressButton(/^Thursday, January 14/);
   const expectedBox = await waitForVisibleBox(/^Mia Torres, 10/);
   await phone.pressButton(/^Mia Torres, 10/);
 

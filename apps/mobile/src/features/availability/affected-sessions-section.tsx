@@ -22,7 +22,7 @@ export function AffectedSessionsSection(props: AffectedSessionsSectionProps): Re
       <RowGroup>
         <SwitchRow
           title={sessions.length === 1 ? 'Cancel this session' : 'Cancel these sessions'}
-          subtitle={shouldCancel ? "You'll choose the reason after saving." : 'Time off alone cancels nothing.'}
+          subtitle={shouldCancel ? "You'll choose the reason after saving." : 'Leave this off to reschedule instead.'}
           value={shouldCancel}
           onChange={onShouldCancelChange}
         />

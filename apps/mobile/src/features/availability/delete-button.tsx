@@ -1,6 +1,6 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { Button, closeScreen, useOverlays } from '../../ui';
+import { closeScreen, IconButton, useOverlays } from '../../ui';
 
 type DeleteButtonProps = { label: string; form: { reset(): void }; onDelete: () => Promise<void> };
 
@@ -15,5 +15,5 @@ export function DeleteButton({ label, form, onDelete }: DeleteButtonProps): Reac
     closeScreen();
   }
 
-  return <Button variant="danger" icon={Trash2} label={label} onPress={() => runAction(deleteAndClose)} />;
+  return <IconButton icon={Trash2} label={label} onPress={() => runAction(deleteAndClose)} />;
 }

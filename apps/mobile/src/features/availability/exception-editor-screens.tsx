@@ -1,10 +1,4 @@
-import {
-  getChangedFields,
-  isValidLocalDate,
-  listDates,
-  type ExceptionPeriod,
-  type ExceptionRange,
-} from '@tutor/domain';
+import { getChangedFields, listDates, type ExceptionPeriod, type ExceptionRange } from '@tutor/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useAdapters } from '../../adapters/adapters-context';
@@ -28,15 +22,15 @@ function useSavePeriod(): (period: ExceptionPeriod, previousIds: readonly string
 }
 
 export function NewExceptionScreen(): ReactElement {
-  const { date = '' } = useLocalSearchParams<{ date?: string }>();
   const { today } = useDisplay();
   const savePeriod = useSavePeriod();
   const rejectedInput = useRejectedInput(saveExceptionRangeMutation);
-  const startDate = isValidLocalDate(date) ? date : today;
   return (
     <ExceptionForm
       title="Add time off"
-      initialPeriod={rejectedInput ?? { startDate, endDate: startDate, allDay: true, startTime: null, endTime: null }}
+      initialPeriod={
+        rejectedInput ?? { startDate: today, endDate: today, allDay: true, startTime: null, endTime: null }
+      }
       onSubmit={(period) => savePeriod(period, rejectedInput?.replacedIds ?? [])}
     />
   );

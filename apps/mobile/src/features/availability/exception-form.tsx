@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { formatCount, type ExceptionPeriod, type Session } from '@tutor/domain';
+import type { ExceptionPeriod, Session } from '@tutor/domain';
 import Sun from 'lucide-react-native/icons/sun';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
@@ -58,6 +58,7 @@ export function ExceptionForm({ title, initialPeriod, onSubmit, onDelete }: Exce
       form={form}
       onSubmit={(period) => onSubmit(period.allDay ? { ...period, startTime: null, endTime: null } : period)}
       onSaved={handleSaved}
+      headerAction={onDelete && <DeleteButton label="Delete time off" form={form} onDelete={onDelete} />}
     >
       <Column gap="sm">
         <RowGroup>
@@ -90,10 +91,9 @@ export function ExceptionForm({ title, initialPeriod, onSubmit, onDelete }: Exce
           onShouldCancelChange={setShouldCancel}
         />
       )}
-      {onDelete && <DeleteButton label="Delete time off" form={form} onDelete={onDelete} />}
       {sessionsToCancel && (
         <CancelSessionsSheet
-          title={`Cancel ${formatCount(sessionsToCancel.length, 'session')} for time off`}
+          title="Cancel for time off"
           sessions={sessionsToCancel}
           defaultReason="Time off"
           onClose={closeScreen}

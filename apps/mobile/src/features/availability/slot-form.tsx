@@ -1,13 +1,14 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { formatWeekday, listWeekdays, type AvailabilitySlot, type TimeRange } from '@tutor/domain';
+import type { AvailabilitySlot, TimeRange } from '@tutor/domain';
 import type { ReactElement } from 'react';
 import { useController, useForm, useFormState, useWatch, type Control } from 'react-hook-form';
 import { FormScreen } from '../../forms';
-import { ChoiceChip, FieldError, Row, RowGroup, Section } from '../../ui';
+import { FieldError, RowGroup, Section } from '../../ui';
 import { useDisplay } from '../../workspace';
 import { DeleteButton } from './delete-button';
 import { createSlotSchema, type SlotFormValues } from './form-schemas';
 import { TimeRangeRows } from './time-range-rows';
+import { WeekdayPicker } from './weekday-picker';
 
 type SlotFormProps = {
   title: string;
@@ -32,7 +33,13 @@ export function SlotForm({ title, initialValues, otherSlots, onSubmit, onDelete 
   }
 
   return (
-    <FormScreen title={title} submitLabel="Save hours" form={form} onSubmit={onSubmit}>
+    <FormScreen
+      title={title}
+      submitLabel="Save hours"
+      form={form}
+      onSubmit={onSubmit}
+      headerAction={onDelete && <DeleteButton label="Delete hours" form={form} onDelete={onDelete} />}
+    >
       {!onDelete && <WeekdaysField control={control} />}
       <Section title="Hours">
         <RowGroup>
@@ -40,36 +47,16 @@ export function SlotForm({ title, initialValues, otherSlots, onSubmit, onDelete 
         </RowGroup>
         <FieldError message={errors.endTime?.message} />
       </Section>
-      {onDelete && <DeleteButton label="Delete hours" form={form} onDelete={onDelete} />}
     </FormScreen>
   );
 }
 
 function WeekdaysField({ control }: { control: Control<SlotFormValues> }): ReactElement {
-  const weekdays = listWeekdays(useDisplay().firstWeekday);
   const { field, fieldState } = useController({ control, name: 'weekdays', rules: { deps: 'endTime' } });
-  const { value: selectedWeekdays, onChange } = field;
-
-  function toggleWeekday(weekday: number): void {
-    const isSelected = selectedWeekdays.includes(weekday);
-    onChange(isSelected ? selectedWeekdays.filter((other) => other !== weekday) : [...selectedWeekdays, weekday]);
-  }
-
+  const { value, onChange } = field;
   return (
     <Section title="Every week on">
-      <Row wrap gap="xs">
-        {weekdays.map((weekday) => (
-          <ChoiceChip
-            key={weekday}
-            grow
-            multiple
-            label={formatWeekday(weekday, 'ddd')}
-            accessibilityLabel={formatWeekday(weekday)}
-            selected={selectedWeekdays.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
-          />
-        ))}
-      </Row>
+      <WeekdayPicker selectedWeekdays={value} onChange={onChange} />
       <FieldError message={fieldState.error?.message} />
     </Section>
   );

@@ -2,6 +2,7 @@ import { formatCompactTimeRange, formatWeekday, type AvailabilitySlot } from '@t
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { createThemedStyles, IconButton, MIN_TOUCH_SIZE, RADII, Row, SPACING, Text, Touchable } from '../../ui';
 import { useDisplay, useReplica } from '../../workspace';
 import { SyncMark } from '../sync-status/sync-mark';
@@ -18,12 +19,12 @@ export function WeekdayRow({ weekday }: { weekday: number }): ReactElement {
       <Text variant="bodyStrong" style={styles.weekday}>
         {formatWeekday(weekday, 'ddd')}
       </Text>
-      <Row grow wrap gap="none" style={styles.slots}>
+      <View style={styles.slots}>
         {slots.map((slot) => (
           <SlotChip key={slot.id} slot={slot} />
         ))}
         {slots.length === 0 && <Text color="onSurfaceVariant">{emptyText}</Text>}
-      </Row>
+      </View>
       <IconButton
         icon={Plus}
         color="primary"
@@ -56,7 +57,7 @@ function SlotChip({ slot }: { slot: AvailabilitySlot }): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   row: { paddingLeft: 14, paddingRight: SPACING.xxs, paddingVertical: SPACING.xs },
   weekday: { minWidth: MIN_TOUCH_SIZE },
-  slots: { columnGap: 6 },
+  slots: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   touchTarget: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center', borderRadius: RADII.chip },
   chip: {
     paddingHorizontal: 10,

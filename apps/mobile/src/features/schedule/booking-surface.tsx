@@ -26,6 +26,7 @@ export function BookingSurface({ date, spokenDate }: { date: LocalDate; spokenDa
 
   function startBooking(): void {
     const minute = pressedMinuteRef.current;
+    pressedMinuteRef.current = null;
     openSessionEditor(minute === null ? { date } : { startsAt: getInstant(date, createLocalTime(minute), timeZone) });
   }
 

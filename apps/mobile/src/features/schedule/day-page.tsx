@@ -55,7 +55,11 @@ export const DayPage = memo(function DayPage({ date, onSelectDate }: DayPageProp
           </Text>
         </Column>
       )}
-      {showsChecklist && <OnboardingChecklist date={date} />}
+      {showsChecklist && (
+        <Column style={styles.checklist}>
+          <OnboardingChecklist date={date} />
+        </Column>
+      )}
       {isEmpty && !showsChecklist && <DayEmptyState day={day} onShowToday={() => onSelectDate(today)} />}
     </ScrollView>
   );
@@ -69,5 +73,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: FLOATING_BUTTON_CLEARANCE,
   },
-  welcome: { paddingVertical: SPACING.xl },
+  welcome: { paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
+  checklist: { paddingTop: SPACING.md },
 });

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { RefreshControl } from 'react-native';
 import { createSlot } from '../../../../server/test/availability-factories';
@@ -136,8 +136,6 @@ describe('with the profile in Europe/Rome and the device in Asia/Dubai', () => {
 
 describe('navigation', () => {
   test.each([
-    ['Next day', 'Friday, Jan 15'],
-    ['Previous day', 'Tomorrow, Wednesday, Jan 13'],
     ['Sunday, January 17, 0 sessions', 'Sunday, Jan 17'],
     ['Today', 'Today, Tuesday, Jan 12'],
   ])('from Thursday, "%s" shows "%s"', async (buttonName, expectedTitle) => {
@@ -145,6 +143,19 @@ describe('navigation', () => {
     await phone.launchApp('/?date=2027-01-14');
 
     await pressButton(buttonName);
+
+    expect(await findTitle(expectedTitle)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['next', 'Tomorrow, Wednesday, Jan 13'],
+    ['previous', 'Yesterday, Monday, Jan 11'],
+  ])('the screen reader action "%s" shows "%s"', async (actionName, expectedTitle) => {
+    const phone = await app.createPhone();
+    await phone.launchApp();
+    const title = await findTitle('Today, Tuesday, Jan 12');
+
+    await runUserAction(() => fireEvent(title, 'accessibilityAction', { nativeEvent: { actionName } }));
 
     expect(await findTitle(expectedTitle)).toBeOnTheScreen();
   });
@@ -167,6 +178,30 @@ describe('navigation', () => {
     await runUserAction(() => router.navigate('/?date=2027-01-14'));
 
     expect(await findTitle('Thursday, Jan 14')).toBeOnTheScreen();
+  });
+
+  test('returning from another tab keeps the selected date, not the linked one', async () => {
+    const phone = await app.createPhone();
+    await phone.launchApp('/?date=2027-01-14');
+    await pressButton('Sunday, January 17, 0 sessions');
+    await pressControl('tab', 'Students');
+
+    await pressControl('tab', 'Schedule');
+
+    expect(await findTitle('Sunday, Jan 17')).toBeOnTheScreen();
+  });
+
+  test('saving a session on another day shows that day', async () => {
+    const phone = await app.createPhone();
+    await createStudent(phone.client);
+    await phone.launchApp();
+    await pressButton('New session');
+    await pressButton(/Mia Torres/);
+    await pickDateOrTime('Date', '2027-02-04');
+
+    await pressButton('Save session');
+
+    expect(await findTitle('Thursday, Feb 4')).toBeOnTheScreen();
   });
 
   test('a link with an invalid date shows today', async () => {

@@ -1,18 +1,15 @@
-import { addDays, DAYS_PER_WEEK } from '@tutor/domain';
+import { DAYS_PER_WEEK } from '@tutor/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../ui';
-import { useDisplay } from '../../workspace';
 import { DatePager } from './date-pager';
 import { DayPage } from './day-page';
-import { PagingControls } from './paging-controls';
 import { ScheduleBanners } from './schedule-banners';
 import type { ScheduleNavigation } from './use-schedule-navigation';
 import { WEEK_STRIP_HEIGHT, WeekStrip } from './week-strip';
 
 export function DayView({ navigation }: { navigation: ScheduleNavigation }): ReactElement {
   const { selectedDate, weekStartDate, selectDate, selectWeek } = navigation;
-  const { today } = useDisplay();
   return (
     <>
       <DatePager
@@ -36,16 +33,11 @@ export function DayView({ navigation }: { navigation: ScheduleNavigation }): Rea
         style={styles.pages}
         renderPage={(date) => <DayPage date={date} onSelectDate={selectDate} />}
       />
-      <PagingControls
-        unit="day"
-        onMove={(dayCount) => selectDate(addDays(selectedDate, dayCount))}
-        onShowToday={selectedDate === today ? undefined : () => selectDate(today)}
-      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { height: WEEK_STRIP_HEIGHT, marginBottom: SPACING.xs },
+  strip: { height: WEEK_STRIP_HEIGHT, marginVertical: SPACING.xs },
   pages: { flex: 1 },
 });

@@ -1,23 +1,29 @@
+import { getWeekStartDate } from '@tutor/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { Button, createThemedStyles, IconButton, RADII, Row, SPACING } from '../../ui';
+import { Button, createThemedStyles, FLOATING_BUTTON_CLEARANCE, IconButton, RADII, Row, SPACING } from '../../ui';
+import { useDisplay } from '../../workspace';
+import type { ScheduleNavigation } from './use-schedule-navigation';
 
-type PagingControlsProps = {
-  unit: 'day' | 'week';
-  onMove: (pageCount: number) => void;
-  /** Left out while today is visible. */
-  onShowToday?: () => void;
-};
-
-/** The alternative to swiping, within reach of the thumb. */
-export function PagingControls({ unit, onMove, onShowToday }: PagingControlsProps): ReactElement {
+/** Floats beside the add button, within reach of the thumb. Days need no arrows, because they have the week strip. */
+export function PagingControls({ navigation }: { navigation: ScheduleNavigation }): ReactElement | null {
+  const { mode, selectedDate, weekStartDate, selectDate, movePages } = navigation;
   const styles = useStyles();
+  const { today, firstWeekday } = useDisplay();
+  const isTodayVisible =
+    mode === 'day' ? selectedDate === today : weekStartDate === getWeekStartDate(today, firstWeekday);
+
+  if (mode === 'day' && isTodayVisible) return null;
   return (
     <Row gap="none" style={styles.container}>
-      <IconButton icon={ChevronLeft} label={`Previous ${unit}`} onPress={() => onMove(-1)} />
-      <IconButton icon={ChevronRight} label={`Next ${unit}`} onPress={() => onMove(1)} />
-      {onShowToday && <Button compact variant="text" label="Today" onPress={onShowToday} />}
+      {!isTodayVisible && <Button compact variant="text" label="Today" onPress={() => selectDate(today)} />}
+      {mode === 'week' && (
+        <>
+          <IconButton icon={ChevronLeft} label="Previous week" onPress={() => movePages(-1)} />
+          <IconButton icon={ChevronRight} label="Next week" onPress={() => movePages(1)} />
+        </>
+      )}
     </Row>
   );
 }
@@ -25,7 +31,7 @@ export function PagingControls({ unit, onMove, onShowToday }: PagingControlsProp
 const useStyles = createThemedStyles((colors) => ({
   container: {
     position: 'absolute',
-    left: SPACING.lg,
+    right: FLOATING_BUTTON_CLEARANCE - SPACING.xs,
     bottom: SPACING.lg + SPACING.xs,
     borderWidth: 1,
     borderColor: colors.outlineVariant,

@@ -42,6 +42,11 @@ export function ScheduleHeader({ title, caption, navigation }: ScheduleHeaderPro
     <Row gap="xxs" style={styles.header}>
       <Touchable
         aria-label={`Go to date, ${title}, ${caption}`}
+        accessibilityActions={[
+          { name: 'next', label: `Next ${navigation.mode}` },
+          { name: 'previous', label: `Previous ${navigation.mode}` },
+        ]}
+        onAccessibilityAction={({ nativeEvent }) => navigation.movePages(nativeEvent.actionName === 'next' ? 1 : -1)}
         onPress={() => setIsPickerOpen(true)}
         style={styles.titleButton}
       >

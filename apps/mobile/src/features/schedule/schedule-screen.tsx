@@ -4,6 +4,7 @@ import { FloatingButton, Screen } from '../../ui';
 import { useDisplay } from '../../workspace';
 import { DayView } from './day-view';
 import { openSessionEditor } from './open-session-editor';
+import { PagingControls } from './paging-controls';
 import { ScheduleHeader } from './schedule-header';
 import { useScheduleNavigation } from './use-schedule-navigation';
 import { useScheduleWeek } from './use-schedule-week';
@@ -22,6 +23,7 @@ export function ScheduleScreen(): ReactElement {
   return (
     <Screen scrollable={false} header={<ScheduleHeader {...heading} navigation={navigation} />}>
       {mode === 'day' ? <DayView navigation={navigation} /> : <WeekView navigation={navigation} days={days} />}
+      <PagingControls navigation={navigation} />
       <FloatingButton label="New session" onPress={() => openSessionEditor({ date: selectedDate })} />
     </Screen>
   );

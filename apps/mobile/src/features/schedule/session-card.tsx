@@ -92,19 +92,19 @@ export function SessionCard({ session, timeText, isHighlighted, onComplete }: Se
 function SessionDetails({ session: { type, location, cancelReason } }: { session: Session }): ReactElement {
   const styles = useStyles();
   return (
-    <Row grow wrap gap="none" style={styles.details}>
+    <View style={styles.details}>
       <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1} style={styles.detail}>
         {cancelReason ?? type}
       </Text>
       {location && !cancelReason ? (
-        <Row gap="xxs" style={styles.detail}>
+        <Row gap="xs" style={styles.detail}>
           <Icon icon={isOnlineLocation(location) ? Video : MapPin} size={13} />
           <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1} style={styles.detail}>
             {formatLocation(location)}
           </Text>
         </Row>
       ) : null}
-    </Row>
+    </View>
   );
 }
 
@@ -113,9 +113,9 @@ const useStyles = createThemedStyles((colors) => ({
   highlightedCard: { borderColor: colors.primary },
   content: { gap: SPACING.sm, padding: SPACING.md },
   summary: { gap: 10 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   cancelledName: { textDecorationLine: 'line-through' },
-  details: { columnGap: SPACING.sm },
+  details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   detail: { flexShrink: 1, maxWidth: '100%' },
   nextSteps: {
     paddingHorizontal: 10,

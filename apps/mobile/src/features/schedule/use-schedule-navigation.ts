@@ -1,6 +1,7 @@
-import { getWeekStartDate, isValidLocalDate, type LocalDate } from '@tutor/domain';
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { addDays, DAYS_PER_WEEK, getWeekStartDate, isValidLocalDate, type LocalDate } from '@tutor/domain';
+import { useNavigation } from 'expo-router';
 import type { BottomTabNavigationProp } from 'expo-router/js-tabs';
+import { useRoute, type RouteProp } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { useDisplay } from '../../workspace';
 
@@ -14,14 +15,16 @@ export type ScheduleNavigation = {
   selectDate: (date: LocalDate) => void;
   /** Selects today in the current week, and the first day in any other. */
   selectWeek: (weekStartDate: LocalDate) => void;
+  /** Moves by days or by weeks, according to `mode`. */
+  movePages: (pageCount: number) => void;
 };
 
-type ScheduleParams = { date?: string };
+type TabParams = { index: { date?: string } | undefined };
 
 export function useScheduleNavigation(): ScheduleNavigation {
   const { today, firstWeekday } = useDisplay();
-  const { date: linkedDate } = useLocalSearchParams<ScheduleParams>();
-  const tabNavigation = useNavigation<BottomTabNavigationProp<{ index: ScheduleParams }>>();
+  const { params } = useRoute<RouteProp<TabParams>>();
+  const tabNavigation = useNavigation<BottomTabNavigationProp<TabParams>>();
   const [mode, setMode] = useState<ScheduleMode>('day');
   const [selectedDate, selectDate] = useState(today);
 
@@ -32,15 +35,12 @@ export function useScheduleNavigation(): ScheduleNavigation {
     if (selectedDate === previousToday) selectDate(today);
   }
 
-  const [previousLinkedDate, setPreviousLinkedDate] = useState<string>();
-  if (linkedDate !== previousLinkedDate) {
-    setPreviousLinkedDate(linkedDate);
-    if (linkedDate && isValidLocalDate(linkedDate)) selectDate(linkedDate);
+  // Every link creates a new `params` object, so a second link to the same date also takes effect.
+  const [previousParams, setPreviousParams] = useState<TabParams['index']>();
+  if (params !== previousParams) {
+    setPreviousParams(params);
+    if (params?.date && isValidLocalDate(params.date)) selectDate(params.date);
   }
-  // Clearing the parameter lets a second link to the same date take effect.
-  useEffect(() => {
-    if (linkedDate) tabNavigation.setParams({ date: undefined });
-  }, [linkedDate, tabNavigation]);
 
   useEffect(
     () =>
@@ -50,10 +50,16 @@ export function useScheduleNavigation(): ScheduleNavigation {
     [tabNavigation, today],
   );
 
-  function selectWeek(weekStartDate: LocalDate): void {
-    selectDate(weekStartDate === getWeekStartDate(today, firstWeekday) ? today : weekStartDate);
+  function selectWeek(startDate: LocalDate): void {
+    selectDate(startDate === getWeekStartDate(today, firstWeekday) ? today : startDate);
   }
 
   const weekStartDate = getWeekStartDate(selectedDate, firstWeekday);
-  return { mode, selectedDate, weekStartDate, setMode, selectDate, selectWeek };
+
+  function movePages(pageCount: number): void {
+    if (mode === 'day') selectDate(addDays(selectedDate, pageCount));
+    else selectWeek(addDays(weekStartDate, pageCount * DAYS_PER_WEEK));
+  }
+
+  return { mode, selectedDate, weekStartDate, setMode, selectDate, selectWeek, movePages };
 }

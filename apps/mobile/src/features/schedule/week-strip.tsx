@@ -64,7 +64,7 @@ function StripDay({ day, isSelected, onSelectDate }: StripDayProps): ReactElemen
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { height: WEEK_STRIP_HEIGHT, flexDirection: 'row', gap: SPACING.xxs, paddingHorizontal: SPACING.md },
+  strip: { height: WEEK_STRIP_HEIGHT, flexDirection: 'row', gap: SPACING.xxs, paddingHorizontal: SPACING.lg },
   day: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.button },
   selectedDay: { backgroundColor: colors.primary },
   dots: { height: SPACING.xs, marginTop: SPACING.xxs, flexDirection: 'row', gap: SPACING.xxs },

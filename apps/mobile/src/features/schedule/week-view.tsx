@@ -1,10 +1,8 @@
-import { addDays, DAYS_PER_WEEK, type LocalDate, type ScheduleDay } from '@tutor/domain';
+import type { LocalDate, ScheduleDay } from '@tutor/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Column, SPACING, Text } from '../../ui';
-import { useDisplay } from '../../workspace';
 import { EMPTY_SCHEDULE_TITLE } from './day-empty-state';
-import { PagingControls } from './paging-controls';
 import { ScheduleBanners } from './schedule-banners';
 import type { ScheduleNavigation } from './use-schedule-navigation';
 import { WeekDayHeaders } from './week-day-headers';
@@ -15,7 +13,6 @@ type WeekViewProps = { navigation: ScheduleNavigation; days: readonly ScheduleDa
 
 export function WeekView({ navigation, days }: WeekViewProps): ReactElement {
   const { weekStartDate, selectDate, selectWeek, setMode } = navigation;
-  const { today } = useDisplay();
 
   function openDay(date: LocalDate): void {
     selectDate(date);
@@ -41,11 +38,6 @@ export function WeekView({ navigation, days }: WeekViewProps): ReactElement {
           </Column>
         )}
       </Column>
-      <PagingControls
-        unit="week"
-        onMove={(weekCount) => selectWeek(addDays(weekStartDate, weekCount * DAYS_PER_WEEK))}
-        onShowToday={days.some(({ date }) => date === today) ? undefined : () => selectDate(today)}
-      />
     </>
   );
 }
