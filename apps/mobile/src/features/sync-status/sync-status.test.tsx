@@ -1,0 +1,83 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createStudent, fetchRows } from '../../../../server/test/factories';
+import { setUpApp } from '../../../test/set-up-app';
+import { fillField, pressButton } from '../../../test/user-actions';
+
+const app = setUpApp();
+
+/** Sets a student's level to "Advanced" offline at 08:00, while another device sets it to "Beginner". */
+async function arrangeConflict(otherEditedAt) {
+  const phone = await app.createPhone();
+  const student = await createStudent(phone.client);
+  await phone.launchApp(`/students/${student.id}/edit`);
+  await phone.setConnected(false);
+  await fillField('Level or grade', 'Advanced');
+  await pressButton('Save student');
+  await app.server.call('setNow', '2027-01-12T08:10:00Z');
+  await phone.client.patch(`/v1/students/${student.id}`, { level: 'Beginner' }, { 'X-Edited-At': otherEditedAt });
+  await phone.setConnected(true);
+  return phone;
+}
+
+async function openLosingEdit() {
+  const phone = await arrangeConflict('2027-01-12T08:05:00Z');
+  await pressButton("1 change didn't sync");
+  return phone;
+}
+
+test('a losing edit is shown with its content', async () => {
+  await openLosingEdit();
+
+  expect(await screen.findByText('Advanced')).toBeOnTheScreen();
+});
+
+test('a losing edit can be applied again', async () => {
+  const phone = await openLosingEdit();
+
+  await pressButton('Apply my edit');
+
+  await waitFor(async () => expect(await fetchRows(phone.client, 'students')).toMatchObject([{ level: 'Advanced' }]));
+});
+
+test('Edit opens the editor with the rejected content', async () => {
+  await openLosingEdit();
+
+  await pressButton('Edit');
+
+  expect(await screen.findByLabelText('Level or grade')).toHaveDisplayValue('Advanced');
+});
+
+test('saving the corrected edit replaces the rejected one', async () => {
+  await openLosingEdit();
+  await pressButton('Edit');
+
+  await pressButton('Save student');
+
+  expect(await screen.findByText('Nothing waiting to sync')).toBeOnTheScreen();
+});
+
+test('a rejected edit is discarded after a confirmation', async () => {
+  await openLosingEdit();
+  await pressButton('Discard');
+
+  await pressButton('Discard change');
+
+  expect(await screen.findByText('Nothing waiting to sync')).toBeOnTheScreen();
+});
+
+test('a winning edit shows the value that it replaced', async () => {
+  await arrangeConflict('2027-01-12T07:55:00Z');
+
+  await pressButton('Your edit replaced an earlier one');
+
+  expect(await screen.findByText('Beginner')).toBeOnTheScreen();
+});
+
+test('a first sync without a connection says what to do', async () => {
+  const phone = await app.createPhone();
+  await phone.setConnected(false);
+
+  await phone.launchApp();
+
+  expect(screen.getByText("Can't load your schedule")).toBeOnTheScreen();
+});

@@ -1,0 +1,68 @@
+import { getDemoStudentId } from '../../../../server/dev/demo/demo-students';
+
+const STUDENT_ID = getDemoStudentId('Mia Torres');
+
+async function editGoalsOffline(phone) {
+  await phone.openPath(`/students/${STUDENT_ID}/edit`);
+  await phone.setConnected(false);
+  await phone.page.getByLabel('Goals').fill('Qualify for regionals with a reliable kick serve.');
+  await phone.pressButton('Save student');
+}
+
+async function causeConflict(phone, otherEditedAt) {
+  await editGoalsOffline(phone);
+  await phone.client.patch(`/v1/students/${STUDENT_ID}`, { goals: 'Enjoy the winter league.' });
+  const condition = `professional_id = '${phone.account.professionalId}'`;
+  await phone.server.call('runSql', `update students set updated_at = '${otherEditedAt}' where ${condition}`);
+  await phone.setConnected(true);
+}
+
+async function openWithPull(phone, handlePull, expectedText) {
+  await phone.page.route('**/v1/sync?*', handlePull);
+  await phone.page.goto(phone.previewUrl);
+  await phone.page.getByText(expectedText).waitFor();
+}
+
+async function answerWithoutStudents(route) {
+  const response = await route.fetch();
+  const page = await response.json();
+  await route.fulfill({ response, json: { ...page, rows: { ...page.rows, students: [] } } });
+}
+
+export const scenes = [
+  {
+    name: 'sync-rejected',
+    isPopulated: true,
+    async prepare(phone) {
+      await causeConflict(phone, '2027-01-13');
+      await phone.pressButton("1 change didn't sync");
+    },
+  },
+  {
+    name: 'sync-conflict-won',
+    async prepare(phone) {
+      await causeConflict(phone, '2027-01-11');
+      await phone.pressButton('Your edit replaced an earlier one');
+    },
+  },
+  {
+    name: 'sync-waiting',
+    async prepare(phone) {
+      await editGoalsOffline(phone);
+      await phone.pressButton(/You're offline/);
+    },
+  },
+  { name: 'sync-empty', phoneOptions: {}, prepare: (phone) => phone.openPath('/sync') },
+  {
+    name: 'first-sync-loading',
+    phoneOptions: {},
+    prepare: (phone) => openWithPull(phone, () => undefined, 'Getting ready'),
+  },
+  {
+    name: 'first-sync-offline',
+    phoneOptions: {},
+    prepare: (phone) => openWithPull(phone, (route) => route.abort(), 'Retry'),
+  },
+  { name: 'page-not-found', phoneOptions: {}, prepare: (phone) => phone.openPath('/unknown/page') },
+  { name: 'unexpected-error', prepare: (phone) => openWithPull(phone, answerWithoutStudents, 'Something went wrong') },
+];
