@@ -3,7 +3,6 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState, type ReactElement } from 'react';
 import { Banner, Button, ChoiceChip, Column, ListRow, Row, RowGroup, Sheet, Text } from '../../ui';
 import { useDisplay, useReplica } from '../../workspace';
-import { describeOverlap } from '../sessions/session-text';
 import { planOccurrences, type SeriesRequest } from './series-conflicts';
 import { formatSeriesDates } from './series-text';
 
@@ -39,7 +38,7 @@ export function SeriesPreviewSheet({ request, onConfirm, onClose }: SeriesPrevie
       <Row>
         <Column grow>
           <Text color="onSurfaceVariant">
-            {replacesSkippedDates ? 'A skipped date is made up at the end.' : "A skipped date isn't booked."}
+            {replacesSkippedDates ? 'Skipped sessions move to the end.' : "A skipped date isn't booked."}
           </Text>
         </Column>
         {skippedCount > 1 && (
@@ -74,16 +73,15 @@ type ConflictRowProps = {
 };
 
 function ConflictRow({ startsAt, conflict, isSkipped, onSkip, onKeep }: ConflictRowProps): ReactElement {
+  const replica = useReplica();
   const display = useDisplay();
   const dateText = domain.formatWeekdayDate(domain.getLocalDate(startsAt, display.timeZone), display.today);
-  const reasons = [
-    conflict.isTimeOff && 'Time off',
-    describeOverlap(useReplica(), conflict.overlappingSessions, display),
-  ];
+  const names = conflict.overlappingSessions.map(({ studentId }) => replica.getRow('students', studentId).name);
+  const reasons = [conflict.isTimeOff && 'During your time off', names.length > 0 && `Overlaps ${names.join(', ')}`];
   return (
     <ListRow
       title={dateText}
-      subtitle={reasons.filter(Boolean).join(' · ')}
+      subtitle={reasons.filter(Boolean).join('\n')}
       trailing={
         <Row gap="xs" role="radiogroup" aria-label={dateText}>
           <ChoiceChip label="Skip" accessibilityLabel={`Skip ${dateText}`} selected={isSkipped} onPress={onSkip} />

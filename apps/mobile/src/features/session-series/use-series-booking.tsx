@@ -1,6 +1,14 @@
-import { getDayInterval, getLocalDate, type PlannedOccurrence, type SessionDetails } from '@tutor/domain';
+import {
+  formatCount,
+  getDayInterval,
+  getLocalDate,
+  type Instant,
+  type PlannedOccurrence,
+  type SessionDetails,
+} from '@tutor/domain';
 import type { ReactElement } from 'react';
 import { useAdapters } from '../../adapters/adapters-context';
+import { useOverlays } from '../../ui';
 import { useDisplay, useNewRowId, useRejectedInput, useReplica } from '../../workspace';
 import { useOverlapPrompt } from '../sessions/use-overlap-prompt';
 import { createSeriesMutation } from './mutations';
@@ -10,8 +18,8 @@ import { SeriesPreviewSheet } from './series-preview-sheet';
 import { usePrompt } from './use-prompt';
 
 type SeriesBooking = {
-  /** Resolves to the booked occurrences, or to null when the user dismisses the preview. */
-  bookSeries: (details: SessionDetails, draft: SeriesDraft) => Promise<PlannedOccurrence[] | null>;
+  /** Resolves to the first booked start, or to null when the user dismisses the preview. */
+  bookSeries: (details: SessionDetails, draft: SeriesDraft) => Promise<Instant | null>;
   previewSheet: ReactElement | null;
 };
 
@@ -20,6 +28,7 @@ export function useSeriesBooking(extendedSeriesId: string | null | undefined): S
   const replica = useReplica();
   const { timeZone } = useDisplay();
   const { device } = useAdapters();
+  const { showSnackbar } = useOverlays();
   const enqueueWithOverlapPrompt = useOverlapPrompt();
   const rejectedInput = useRejectedInput(createSeriesMutation);
   const generatedId = useNewRowId();
@@ -28,7 +37,7 @@ export function useSeriesBooking(extendedSeriesId: string | null | undefined): S
   async function bookSeries(
     { startsAt, ...details }: SessionDetails,
     { rule, schedule }: SeriesDraft,
-  ): Promise<PlannedOccurrence[] | null> {
+  ): Promise<Instant | null> {
     const request = { schedule, durationMin: details.durationMin };
     const plan = planOccurrences(replica, request, []);
     const bookedOccurrences = plan.some(({ conflict }) => conflict) ? await requestPreview(request) : plan;
@@ -45,7 +54,9 @@ export function useSeriesBooking(extendedSeriesId: string | null | undefined): S
       })),
       confirmedOverlapIds: keptOverlaps.map(({ id }) => id),
     });
-    return isSaved ? bookedOccurrences : null;
+    if (!isSaved) return null;
+    showSnackbar({ message: `${formatCount(bookedOccurrences.length, 'session')} booked` });
+    return bookedOccurrences[0]?.startsAt ?? startsAt;
   }
 
   /** Edits queued after a rejected series refer to its session ids, so a date that stays keeps its id. */

@@ -1,6 +1,8 @@
 import {
+  countDaysBetween,
   formatIntervalTimes,
   formatRelativeDate,
+  formatWeekdayDate,
   getLocalDate,
   getSessionInterval,
   type DisplayContext,
@@ -9,9 +11,12 @@ import {
 } from '@tutor/domain';
 import type { Replica } from '../../sync/replica';
 
-/** "Today, 2:00–3:00 PM". */
+/** "Today, 2:00–3:00 PM" or "Sat, Jan 16, 9:00–10:00 AM". */
 export function formatSessionTiming(timing: SessionTiming, display: DisplayContext): string {
-  const dateText = formatRelativeDate(getLocalDate(timing.startsAt, display.timeZone), display.today);
+  const { today, timeZone } = display;
+  const date = getLocalDate(timing.startsAt, timeZone);
+  const isWithinOneDay = Math.abs(countDaysBetween(today, date)) <= 1;
+  const dateText = isWithinOneDay ? formatRelativeDate(date, today) : formatWeekdayDate(date, today);
   return `${dateText}, ${formatIntervalTimes(getSessionInterval(timing), display)}`;
 }
 

@@ -1,14 +1,14 @@
 import * as domain from '@tutor/domain';
-import { getOptionalRow, getRows } from '../../database/read-rows';
+import { getRows } from '../../database/read-rows';
 import { saveChanges } from '../../database/save-changes';
 import type { WriteTransaction } from '../../database/write-transaction';
-import { listSessionsNearTimings } from '../sessions/repository';
+import { getPackageToLink, listSessionsNearTimings } from '../sessions/repository';
 
 export async function createSeries(transaction: WriteTransaction, input: domain.CreateSeriesInput): Promise<void> {
   const timings = input.occurrences.map(({ startsAt }) => ({ startsAt, durationMin: input.durationMin }));
   const changes = domain.createSeries({
     input,
-    sessionPackage: await getOptionalRow(transaction, 'packages', input.packageId),
+    sessionPackage: await getPackageToLink(transaction, input),
     nearbySessions: await listSessionsNearTimings(transaction, timings),
   });
   await saveChanges(transaction, changes);
@@ -23,14 +23,13 @@ export async function updateSeries(
   const sessions = await getRows(transaction, 'sessions', sessionIds);
   const unrelatedSession = sessions.find((session) => session.seriesId !== seriesId);
   if (unrelatedSession) {
-    const message = `must belong to series ${seriesId}, received ${unrelatedSession.id}`;
-    throw domain.createInvalidInputError('occurrences', message);
+    throw new domain.DomainError('not_found', `series ${seriesId} has no session with id ${unrelatedSession.id}`);
   }
   const nextSessions = sessions.map((session) => domain.mergeSeriesInput(session, input));
   const changes = domain.updateSeries({
     sessions,
     input,
-    nextPackage: await getOptionalRow(transaction, 'packages', input.packageId),
+    nextPackage: await getPackageToLink(transaction, input),
     nearbySessions: await listSessionsNearTimings(transaction, nextSessions),
   });
   await saveChanges(transaction, changes);

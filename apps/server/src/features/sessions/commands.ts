@@ -2,12 +2,12 @@ import * as domain from '@tutor/domain';
 import { getOptionalRow, getRow, getRows } from '../../database/read-rows';
 import { saveChanges } from '../../database/save-changes';
 import type { WriteTransaction } from '../../database/write-transaction';
-import { listNearbySessions, listSessionsNearTimings } from './repository';
+import { getPackageToLink, listNearbySessions, listSessionsNearTimings } from './repository';
 
 export async function createSession(transaction: WriteTransaction, input: domain.CreateSessionInput): Promise<void> {
   const changes = domain.createSession({
     input,
-    sessionPackage: await getOptionalRow(transaction, 'packages', input.packageId),
+    sessionPackage: await getPackageToLink(transaction, input),
     nearbySessions: await listNearbySessions(transaction, input),
   });
   await saveChanges(transaction, changes);
@@ -24,7 +24,7 @@ export async function updateSession(
     session,
     input,
     previousPackage: await getOptionalRow(transaction, 'packages', session.packageId),
-    nextPackage: await getOptionalRow(transaction, 'packages', nextSession.packageId),
+    nextPackage: await getPackageToLink(transaction, nextSession),
     nearbySessions: await listNearbySessions(transaction, nextSession),
     timeZone: transaction.timeZone,
   });

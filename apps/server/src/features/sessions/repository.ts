@@ -3,10 +3,11 @@ import {
   getSessionInterval,
   type Interval,
   type Session,
+  type SessionPackage,
   type SessionTiming,
 } from '@tutor/domain';
 import { sql } from 'kysely';
-import { selectRows } from '../../database/read-rows';
+import { getOptionalRow, selectRows } from '../../database/read-rows';
 import type { AccountScope } from '../../database/schema';
 
 /** Returns every session that can intersect `interval`, and some that do not. */
@@ -34,4 +35,13 @@ export function listSessionsNearTimings(scope: AccountScope, timings: readonly S
       where nearby.professional_id = ${scope.professionalId}
     )`,
   );
+}
+
+/** Reads the student first, so an unknown student is `not_found` and not a mismatch with the package. */
+export async function getPackageToLink(
+  scope: AccountScope,
+  { studentId, packageId }: { studentId?: string; packageId?: string | null },
+): Promise<SessionPackage | null> {
+  await getOptionalRow(scope, 'students', studentId);
+  return getOptionalRow(scope, 'packages', packageId);
 }

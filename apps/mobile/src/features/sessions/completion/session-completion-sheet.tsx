@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { Button, Column, CreditMeter, Row, Sheet, Text } from '../../../ui';
 import { useReplica } from '../../../workspace';
 import { PaymentSheet } from '../../payments/payment-sheet';
+import { formatUsage } from '../../session-packages/package-text';
 import { countBookedSessions } from '../../session-packages/selectors';
 import { CompletionHeader } from './completion-header';
 import { CompletionNextSteps } from './completion-next-steps';
@@ -64,7 +65,7 @@ function CreditBalance({ sessionPackage }: { sessionPackage: SessionPackage }): 
       <CreditMeter totalCount={totalSessions} usedCount={usedSessions} bookedCount={bookedCount} />
       <Row justify="space-between">
         <Text variant="secondary" color="onSurfaceVariant">
-          {usedSessions}/{totalSessions} used
+          {formatUsage(sessionPackage)}
         </Text>
         <Text variant="secondary" color={remainingCount === 0 ? 'warning' : 'onSurfaceVariant'}>
           {remainingCount === 0 ? 'Exhausted' : `${remainingCount} left`}

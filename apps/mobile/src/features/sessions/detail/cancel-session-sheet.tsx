@@ -12,15 +12,16 @@ import { CreditSwitch } from './credit-switch';
 
 const SCOPE_OPTIONS = (['single', 'following'] as const).map((value) => ({ value, label: SERIES_SCOPE_LABELS[value] }));
 
-export function CancelSessionSheet({ session, onClose }: { session: Session; onClose: () => void }): ReactElement {
+export function CancelSessionSheet(props: { session: Session; onClose: () => void }): ReactElement {
+  // Read once, so that a retry after a partly saved cancellation has the same options and the same Undo.
+  const [session] = useState(props.session);
   const replica = useReplica();
   const display = useDisplay();
   const { saveStatus } = useSessionStatus();
   const cancelSessions = useCancelSessions();
   const [scope, setScope] = useState<SeriesScope>('single');
   const [consumeCredit, setConsumeCredit] = useState(false);
-  // Read once, so that the options stay as they are while saving and for a retry.
-  const [{ status, creditUsed }] = useState(session);
+  const { status, creditUsed } = session;
   const followingSessions = status === 'scheduled' ? listFollowingSessions(replica, session) : [];
   const countText = formatCount(followingSessions.length + 1, 'session');
 
@@ -52,7 +53,7 @@ export function CancelSessionSheet({ session, onClose }: { session: Session; onC
       summary={summary}
       submitLabel={scope === 'single' ? 'Cancel this session' : `Cancel ${countText}`}
       onSubmit={saveCancellation}
-      onClose={onClose}
+      onClose={props.onClose}
     >
       {status === 'scheduled' && (
         <CreditSwitch

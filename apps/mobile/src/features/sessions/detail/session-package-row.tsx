@@ -4,6 +4,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { Column, CreditMeter, Icon, ListRow, Row, RowContainer, Text } from '../../../ui';
 import { useDisplay, useReplica } from '../../../workspace';
+import { formatUsage } from '../../session-packages/package-text';
 import { countBookedSessions } from '../../session-packages/selectors';
 
 export function SessionPackageRow({ session }: { session: domain.Session }): ReactElement {
@@ -34,9 +35,7 @@ export function SessionPackageRow({ session }: { session: domain.Session }): Rea
                 {name}
               </Text>
             </Column>
-            <Text color="onSurfaceVariant">
-              {usedSessions}/{totalSessions} used
-            </Text>
+            <Text color="onSurfaceVariant">{formatUsage(sessionPackage)}</Text>
           </Row>
           <CreditMeter totalCount={totalSessions} usedCount={usedSessions} bookedCount={bookedCount} />
           <Text variant="secondary" color="onSurfaceVariant">

@@ -6,7 +6,7 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useAdapters } from '../../../adapters/adapters-context';
-import { ListRow, RowGroup, Text, useOverlays } from '../../../ui';
+import { Column, Icon, ListRow, RowContainer, RowGroup, Text, useOverlays } from '../../../ui';
 import { useDisplay, useReplica } from '../../../workspace';
 import { findSeriesPattern, isNearSeriesEnd } from '../../session-series/selectors';
 import { formatFrequency } from '../../session-series/series-text';
@@ -59,12 +59,13 @@ function LocationRow({ location }: { location: string }): ReactElement {
     );
   }
   return (
-    <ListRow
-      icon={MapPin}
-      title={location}
-      trailing={<ActionLabel label="Directions" />}
-      onPress={() => runAction(() => device.openUrl(getDirectionsUrl(location, Platform.OS)))}
-    />
+    <RowContainer onPress={() => runAction(() => device.openUrl(getDirectionsUrl(location, Platform.OS)))}>
+      <Icon icon={MapPin} />
+      <Column grow>
+        <Text variant="bodyStrong">{location}</Text>
+      </Column>
+      <ActionLabel label="Directions" />
+    </RowContainer>
   );
 }
 

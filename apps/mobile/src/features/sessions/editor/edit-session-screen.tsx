@@ -1,4 +1,11 @@
-import { getChangedFields, mergeSeriesInput, mergeSessionInput, type Session } from '@tutor/domain';
+import {
+  getChangedFields,
+  mergeSeriesInput,
+  mergeSessionInput,
+  type Instant,
+  type Session,
+  type SessionDetails,
+} from '@tutor/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { NotFoundScreen } from '../../../ui';
@@ -23,12 +30,18 @@ function SessionEditor({ session }: { session: Session }): ReactElement {
   const initialSession = rejectedSeriesEdit
     ? mergeSeriesInput(session, rejectedSeriesEdit)
     : mergeSessionInput(session, rejectedSessionEdit ?? {});
+
+  async function saveEdit(details: SessionDetails): Promise<Instant | null> {
+    const isSaved = await updateSession(getChangedFields(session, details));
+    return isSaved ? details.startsAt : null;
+  }
+
   return (
     <SessionForm
       title="Edit session"
       preset={getSessionValues(initialSession)}
       editedSession={session}
-      onSubmit={(details) => updateSession(getChangedFields(session, details))}
+      onSubmit={saveEdit}
     >
       {scopeSheet}
     </SessionForm>

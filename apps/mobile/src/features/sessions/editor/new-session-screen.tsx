@@ -2,7 +2,6 @@ import * as domain from '@tutor/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import * as v from 'valibot';
-import { useOverlays } from '../../../ui';
 import { useDisplay, useNewRowId, useRejectedInput, useReplica } from '../../../workspace';
 import { createSeriesMutation } from '../../session-series/mutations';
 import { findSeriesPattern } from '../../session-series/selectors';
@@ -20,7 +19,6 @@ export function NewSessionScreen(): ReactElement {
   const { seriesId, studentId, ...timingParams } = v.parse(newSessionParamsSchema, useLocalSearchParams());
   const replica = useReplica();
   const { today, timeZone } = useDisplay();
-  const { showSnackbar } = useOverlays();
   const enqueueWithOverlapPrompt = useOverlapPrompt();
   const rejectedSession = useRejectedInput(createSessionMutation);
   const rejectedSeries = useRejectedInput(createSeriesMutation);
@@ -36,13 +34,14 @@ export function NewSessionScreen(): ReactElement {
     return { ...timingParams, studentId: replica.findRow('students', studentId)?.id };
   }
 
-  async function saveBooking(details: domain.SessionDetails, seriesDraft: SeriesDraft | null): Promise<boolean> {
-    if (!seriesDraft) {
-      return enqueueWithOverlapPrompt(createSessionMutation, { ...details, id: rejectedSession?.id ?? generatedId });
-    }
-    const occurrences = await bookSeries(details, seriesDraft);
-    if (occurrences) showSnackbar({ message: `${domain.formatCount(occurrences.length, 'session')} booked` });
-    return occurrences !== null;
+  async function saveBooking(
+    details: domain.SessionDetails,
+    seriesDraft: SeriesDraft | null,
+  ): Promise<domain.Instant | null> {
+    if (seriesDraft) return bookSeries(details, seriesDraft);
+    const id = rejectedSession?.id ?? generatedId;
+    const isSaved = await enqueueWithOverlapPrompt(createSessionMutation, { ...details, id });
+    return isSaved ? details.startsAt : null;
   }
 
   return (

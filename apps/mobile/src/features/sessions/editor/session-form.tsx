@@ -1,6 +1,6 @@
-import { getLocalDate, type Session, type SessionDetails } from '@tutor/domain';
+import { getLocalDate, type Instant, type Session, type SessionDetails } from '@tutor/domain';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { FormScreen } from '../../../forms';
 import { FieldError, RowGroup, Section } from '../../../ui';
@@ -24,8 +24,8 @@ type SessionFormProps = {
   preset: SessionPreset;
   /** The stored row. Only a form without one can repeat. */
   editedSession?: Session;
-  /** Resolves to false when nothing was saved. */
-  onSubmit: (details: SessionDetails, seriesDraft: SeriesDraft | null) => Promise<boolean>;
+  /** Resolves to the start of the first saved session, or to null when nothing was saved. */
+  onSubmit: (details: SessionDetails, seriesDraft: SeriesDraft | null) => Promise<Instant | null>;
   /** The sheet that `onSubmit` waits for. */
   children: ReactNode;
 };
@@ -35,6 +35,7 @@ export function SessionForm({ title, preset, editedSession, onSubmit, children }
   const { timeZone } = useDisplay();
   const { form, values, setValues, selectStudent, selectStart } = useSessionForm(preset);
   const { errors } = useFormState({ control: form.control });
+  const [savedStart, setSavedStart] = useState<Instant | null>(null);
   const { studentId, startsAt } = values;
 
   const date = getLocalDate(startsAt, timeZone);
@@ -46,7 +47,9 @@ export function SessionForm({ title, preset, editedSession, onSubmit, children }
 
   async function saveSession({ repeat, ...details }: SessionOutput): Promise<boolean> {
     if (seriesDraft?.errorMessage) return false;
-    return onSubmit(details, seriesDraft);
+    const firstStart = await onSubmit(details, seriesDraft);
+    setSavedStart(firstStart);
+    return firstStart !== null;
   }
 
   return (
@@ -55,7 +58,7 @@ export function SessionForm({ title, preset, editedSession, onSubmit, children }
       submitLabel={dates.length > 1 ? `Save ${dates.length} sessions` : 'Save session'}
       form={form}
       onSubmit={saveSession}
-      onSaved={() => router.dismissTo(`/?date=${dates[0] ?? date}`)}
+      onSaved={() => router.dismissTo(`/?date=${getLocalDate(savedStart ?? startsAt, timeZone)}`)}
     >
       <StudentField studentId={studentId} errorText={errors.studentId?.message} onChange={selectStudent} />
       <Section title="When">
