@@ -1,7 +1,10 @@
 import { buildSession, buildStudent } from '../../test/builders';
 import { formatUpcomingSessions } from './upcoming-sessions';
 
-const display = { timeZone: 'America/New_York', today: '2027-01-12', uses24HourClock: true };
+function formatSessions(sessions) {
+  const display = { timeZone: 'America/New_York', today: '2027-01-12', uses24HourClock: true };
+  return formatUpcomingSessions({ student: buildStudent(), sessions, display, timeZoneLabel: 'New York' });
+}
 
 test("lists absolute dates and times in the professional's zone", () => {
   const sessions = [
@@ -9,7 +12,7 @@ test("lists absolute dates and times in the professional's zone", () => {
     buildSession({ startsAt: '2027-01-14T01:00:00.000Z', durationMin: 30, type: 'Match review' }),
   ];
 
-  expect(formatUpcomingSessions({ student: buildStudent(), sessions, display })).toBe(
+  expect(formatSessions(sessions)).toBe(
     `Upcoming sessions for Mia Torres
 
 Tue, Jan 12, 14:00–15:00
@@ -21,9 +24,13 @@ Match review`,
 });
 
 test('includes the link of an online session', () => {
-  const sessions = [buildSession({ location: 'https://meet.example.com/mia' })];
-
-  expect(formatUpcomingSessions({ student: buildStudent(), sessions, display })).toContain(
+  expect(formatSessions([buildSession({ location: 'https://meet.example.com/mia' })])).toContain(
     'https://meet.example.com/mia',
+  );
+});
+
+test('names the time zone when a session is online', () => {
+  expect(formatSessions([buildSession({ location: 'https://meet.example.com/mia' })])).toContain(
+    'Times are in New York time.',
   );
 });

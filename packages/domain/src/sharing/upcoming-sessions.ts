@@ -1,4 +1,4 @@
-import { getSessionInterval, type Session } from '../sessions';
+import { getSessionInterval, isOnlineLocation, type Session } from '../sessions';
 import type { Student } from '../students';
 import { formatIntervalTimes, formatWeekdayDate, getLocalDate, type DisplayContext } from '../time';
 
@@ -7,12 +7,23 @@ type UpcomingSessionsParameters = {
   /** In start order. */
   sessions: readonly Session[];
   display: DisplayContext;
+  /** The name of `display.timeZone`, such as "New York". */
+  timeZoneLabel: string;
 };
 
 /** Dates are absolute, because the recipient may read the text on a later day. */
-export function formatUpcomingSessions({ student, sessions, display }: UpcomingSessionsParameters): string {
+export function formatUpcomingSessions({
+  student,
+  sessions,
+  display,
+  timeZoneLabel,
+}: UpcomingSessionsParameters): string {
   const title = `Upcoming ${sessions.length === 1 ? 'session' : 'sessions'} for ${student.name}`;
-  return [title, ...sessions.map((session) => formatSession(session, display))].join('\n\n');
+  const paragraphs = [title, ...sessions.map((session) => formatSession(session, display))];
+  // The student of an online session may be in another zone.
+  if (sessions.some(({ location }) => isOnlineLocation(location)))
+    paragraphs.push(`Times are in ${timeZoneLabel} time.`);
+  return paragraphs.join('\n\n');
 }
 
 function formatSession(session: Session, display: DisplayContext): string {

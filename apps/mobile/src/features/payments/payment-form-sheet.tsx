@@ -1,31 +1,20 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import {
-  formatMoney,
   formatPriceInput,
-  getPackageBalance,
   isPositivePrice,
-  parsePrice,
   PAYMENT_METHOD_LABELS,
   PAYMENT_METHODS,
-  type Payment,
   type PaymentDetails,
   type SessionPackage,
 } from '@tutor/domain';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
-import { Controller, useForm, useWatch, type Control } from 'react-hook-form';
-import * as v from 'valibot';
-import { DISCARD_CONFIRMATION, FormTextField, SubmitButton, useFormSubmission } from '../../forms';
-import { Banner, ChoiceChip, Column, DateRow, Row, RowGroup, Sheet, Text, useOverlays } from '../../ui';
+import { Controller, useForm } from 'react-hook-form';
+import { DISCARD_CONFIRMATION, SubmitButton, useFormSubmission } from '../../forms';
+import { ChoiceChip, Column, DateRow, Row, RowGroup, Sheet, Text, useOverlays } from '../../ui';
 import { useDisplay, useReplica } from '../../workspace';
-import { createPriceSchema } from './price-schema';
+import { AmountField } from './amount-field';
+import { paymentSchema } from './payment-schema';
 import { listPayments } from './selectors';
-
-const paymentSchema = v.object({
-  amount: v.pipe(createPriceSchema('Enter the amount received'), v.check(isPositivePrice, 'Enter an amount above 0')),
-  paidOn: v.string(),
-  method: v.picklist(PAYMENT_METHODS),
-});
 
 type PaymentFormSheetProps = {
   title: string;
@@ -102,41 +91,5 @@ export function PaymentFormSheet(props: PaymentFormSheetProps): ReactElement {
         />
       </RowGroup>
     </Sheet>
-  );
-}
-
-type AmountFieldProps = {
-  control: Control<v.InferInput<typeof paymentSchema>, unknown, PaymentDetails>;
-  sessionPackage: SessionPackage;
-  otherPayments: readonly Payment[];
-};
-
-/** Shows the balance that the typed amount would leave. */
-function AmountField({ control, sessionPackage, otherPayments }: AmountFieldProps): ReactElement {
-  const { currency } = sessionPackage;
-  const amount = parsePrice(useWatch({ control, name: 'amount' })) ?? '0.00';
-  const { amountDue, amountOverpaid } = getPackageBalance(sessionPackage, [...otherPayments, { amount }]);
-  const isOverpaid = isPositivePrice(amountOverpaid);
-  const hint = isPositivePrice(amountDue) ? `Leaves ${formatMoney(amountDue, currency)} due` : 'Leaves nothing due';
-  return (
-    <Column gap="sm">
-      <FormTextField
-        control={control}
-        name="amount"
-        label={`Amount (${currency})`}
-        hint={isOverpaid ? undefined : hint}
-        inputMode="decimal"
-        returnKeyType="done"
-        selectTextOnFocus
-      />
-      {isOverpaid && (
-        <Banner
-          icon={TriangleAlert}
-          tone="warning"
-          title={`Overpaid by ${formatMoney(amountOverpaid, currency)}.`}
-          message="You can still save it."
-        />
-      )}
-    </Column>
   );
 }

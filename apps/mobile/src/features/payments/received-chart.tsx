@@ -5,6 +5,7 @@ import {
   getCents,
   isPositivePrice,
   listRecentMonthStartDates,
+  type LocalDate,
   type MonthlyTotal,
 } from '@tutor/domain';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -32,13 +33,15 @@ export function ReceivedChart(): ReactElement | null {
   const replica = useReplica();
   const { today } = useDisplay();
   const [selectedCurrency, setSelectedCurrency] = useState<string | null>(null);
-  const [selectedIndex, setSelectedIndex] = useState(MONTH_COUNT - 1);
+  const [selectedMonth, setSelectedMonth] = useState<LocalDate | null>(null);
   const allSeries = useMemo(
     () => listMonthlyTotals(replica, listRecentMonthStartDates(today, MONTH_COUNT)),
     [replica, today],
   );
   const series = allSeries.find(({ currency }) => currency === selectedCurrency) ?? allSeries[0];
-  const selectedTotal = series?.monthlyTotals[selectedIndex];
+  const selectedTotal =
+    series?.monthlyTotals.find(({ monthStartDate }) => monthStartDate === selectedMonth) ??
+    series?.monthlyTotals.filter(({ amount }) => isPositivePrice(amount)).at(-1);
   if (!series || !selectedTotal) return null;
   const maxCents = Math.max(...series.monthlyTotals.map(({ amount }) => getCents(amount)));
 
@@ -51,14 +54,14 @@ export function ReceivedChart(): ReactElement | null {
         <Text variant="heading">{formatMoney(selectedTotal.amount, series.currency)}</Text>
       </Row>
       <Row gap="none" align="stretch" role="radiogroup" aria-label="Amount received by month">
-        {series.monthlyTotals.map((total, index) => (
+        {series.monthlyTotals.map((total) => (
           <MonthBar
             key={total.monthStartDate}
             total={total}
             currency={series.currency}
             heightRatio={getCents(total.amount) / maxCents}
-            isSelected={index === selectedIndex}
-            onPress={() => setSelectedIndex(index)}
+            isSelected={total === selectedTotal}
+            onPress={() => setSelectedMonth(total.monthStartDate)}
           />
         ))}
       </Row>
@@ -120,6 +123,6 @@ function MonthBar({ total, currency, heightRatio, isSelected, onPress }: MonthBa
 const useStyles = createThemedStyles((colors) => ({
   month: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.xs, borderRadius: RADII.block },
   bar: { width: '64%', borderRadius: RADII.block - 2, backgroundColor: colors.primary },
-  unselectedBar: { opacity: 0.35 },
+  unselectedBar: { opacity: 0.45 },
   emptyBar: { backgroundColor: colors.outlineVariant },
 }));

@@ -5,6 +5,9 @@ import { useReplica } from '../../workspace';
 import { sumAmountsDue } from '../payments/selectors';
 import { ACTION_GROUPS, PACKAGE_GROUP_TITLES, type ActionGroup, type PackagesByGroup } from './package-groups';
 
+/** A longer total uses smaller type, so the three tiles stay on one line. */
+const MAX_LARGE_TOTAL_LENGTH = 6;
+
 type ActionGroupFilterProps = {
   packagesByGroup: PackagesByGroup;
   selectedGroup: ActionGroup | null;
@@ -39,7 +42,7 @@ export function ActionGroupFilter({ packagesByGroup, selectedGroup, onChange }: 
               {PACKAGE_GROUP_TITLES[group]}
             </Text>
             <Text
-              variant="title"
+              variant={totalTexts.join('').length > MAX_LARGE_TOTAL_LENGTH ? 'rowTitle' : 'title'}
               color={packagesByGroup[group].length > 0 ? 'warning' : 'onSurfaceVariant'}
               maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             >
@@ -55,6 +58,7 @@ export function ActionGroupFilter({ packagesByGroup, selectedGroup, onChange }: 
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexGrow: 1,
+    minWidth: '30%',
     gap: SPACING.xxs,
     padding: SPACING.md,
     borderRadius: RADII.card,

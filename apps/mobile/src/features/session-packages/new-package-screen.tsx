@@ -11,7 +11,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useAdapters } from '../../adapters/adapters-context';
 import { FormScreen } from '../../forms';
 import { Banner, useOverlays } from '../../ui';
@@ -20,6 +20,7 @@ import { updateSessionMutation } from '../sessions/mutations';
 import { formatSessionTiming } from '../sessions/session-text';
 import { MoveSessionsField } from './move-sessions-field';
 import { createPackageMutation } from './mutations';
+import { openPackage } from './package-navigation';
 import {
   createPackageSchema,
   getPackageFormValues,
@@ -50,26 +51,27 @@ export function NewPackageScreen(): ReactElement {
   const linkedSession = requestedSession?.creditUsed ? null : requestedSession;
   const defaultValues = useDefaultValues(params, linkedSession);
   const form = useForm({ resolver: valibotResolver(newPackageSchema), defaultValues });
+  const studentId = useWatch({ control: form.control, name: 'studentId' });
+  const uncoveredSessions = listUncoveredFutureSessions(replica, studentId, now, display.timeZone).filter(
+    (session) => session.id !== linkedSession?.id,
+  );
 
-  function listMovableSessions(studentId: string, terms: CoverageTerms): Session[] {
-    const sessions = listUncoveredFutureSessions(replica, studentId, now, display.timeZone).filter(
-      (session) => session.id !== linkedSession?.id,
-    );
+  function listMovableSessions(terms: CoverageTerms): Session[] {
     const reservedCreditCount = linkedSession ? 1 : 0;
-    return listCoverableSessions(
-      { ...terms, totalSessions: terms.totalSessions - reservedCreditCount },
-      sessions,
-      display.timeZone,
-    );
+    const totalSessions = terms.totalSessions - reservedCreditCount;
+    return listCoverableSessions({ ...terms, totalSessions }, uncoveredSessions, display.timeZone);
   }
 
   async function savePackage({ shouldMoveSessions, ...fields }: PackageFormOutput): Promise<void> {
-    const movedSessions = shouldMoveSessions ? listMovableSessions(fields.studentId, fields) : [];
+    const movedSessions = shouldMoveSessions ? listMovableSessions(fields) : [];
     const movedSessionIds = movedSessions.map((session) => session.id);
     await enqueueMutation(createPackageMutation, { id, ...fields, movedSessionIds });
     if (linkedSession) await enqueueMutation(updateSessionMutation, { id: linkedSession.id, packageId: id });
     const movedText = movedSessions.length > 0 ? `, ${formatCount(movedSessions.length, 'session')} moved to it` : '';
-    showSnackbar({ message: `Package added${movedText}` });
+    showSnackbar({
+      message: `Package added${movedText}`,
+      action: { label: 'View', onPress: () => openPackage({ id }) },
+    });
   }
 
   return (
@@ -88,8 +90,10 @@ export function NewPackageScreen(): ReactElement {
           message={formatSessionTiming(linkedSession, display)}
         />
       )}
+      {uncoveredSessions.length > 0 && (
+        <MoveSessionsField control={form.control} listMovableSessions={listMovableSessions} />
+      )}
       <PackageTermsFields control={form.control} />
-      <MoveSessionsField control={form.control} listMovableSessions={listMovableSessions} />
     </FormScreen>
   );
 }

@@ -1,35 +1,20 @@
-import { formatCount, isPositivePrice, type Payment, type SessionPackage } from '@tutor/domain';
+import { isPositivePrice, type SessionPackage } from '@tutor/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Share from 'lucide-react-native/icons/share';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
-import {
-  Avatar,
-  Button,
-  Card,
-  CardList,
-  Column,
-  IconButton,
-  ListRow,
-  NotFoundScreen,
-  RowGroup,
-  Screen,
-  ScreenHeader,
-  Text,
-} from '../../ui';
+import { Button, CardList, IconButton, NotFoundScreen, Screen, ScreenHeader } from '../../ui';
 import { usePullToRefresh, useRejectedInput, useReplica } from '../../workspace';
 import { EditPaymentSheet } from '../payments/edit-payment-sheet';
 import { createPaymentMutation, updatePaymentMutation } from '../payments/mutations';
 import { PaymentSheet } from '../payments/payment-sheet';
-import { PaymentsSection } from '../payments/payments-section';
 import { getPackageAmountDue } from '../payments/selectors';
 import { StudentSessionRow } from '../students/student-session-row';
-import { SyncBanner } from '../sync-status/sync-banner';
 import { PackageMenu } from './package-menu';
 import { openRenewal } from './package-navigation';
-import { PackageSummary } from './package-summary';
+import { PackageOverview } from './package-overview';
 import { listLinkedSessions } from './selectors';
 import { useShareStatement } from './use-share-statement';
 
@@ -102,33 +87,5 @@ function PackageDetail({ sessionPackage }: { sessionPackage: SessionPackage }): 
         <EditPaymentSheet sessionPackage={sessionPackage} payment={editedPayment} onClose={closePaymentSheets} />
       )}
     </Screen>
-  );
-}
-
-type PackageOverviewProps = { sessionPackage: SessionPackage; onSelectPayment: (payment: Payment) => void };
-
-function PackageOverview({ sessionPackage, onSelectPayment }: PackageOverviewProps): ReactElement {
-  const student = useReplica().getRow('students', sessionPackage.studentId);
-  const { initialUsedSessions } = sessionPackage;
-  return (
-    <Column gap="md">
-      <SyncBanner />
-      <RowGroup>
-        <ListRow
-          title={student.name}
-          leading={<Avatar person={student} size={32} />}
-          onPress={() => router.push(`/students/${student.id}?tab=packages`)}
-        />
-      </RowGroup>
-      <Card>
-        <PackageSummary sessionPackage={sessionPackage} />
-        {initialUsedSessions > 0 && (
-          <Text variant="secondary" color="onSurfaceVariant">
-            Includes {formatCount(initialUsedSessions, 'session')} used before it was added here.
-          </Text>
-        )}
-      </Card>
-      <PaymentsSection sessionPackage={sessionPackage} onSelectPayment={onSelectPayment} />
-    </Column>
   );
 }

@@ -1,7 +1,7 @@
 import type { SessionPackage } from '@tutor/domain';
 import { router } from 'expo-router';
 
-export function openPackage({ id }: SessionPackage): void {
+export function openPackage({ id }: Pick<SessionPackage, 'id'>): void {
   router.push(`/packages/${id}`);
 }
 

@@ -1,34 +1,42 @@
 import type { SessionPackage } from '@tutor/domain';
 import type { ReactElement } from 'react';
-import { Avatar, Column, ListRow, Row } from '../../ui';
+import { Avatar, Column, RowContainer, Text, type TextProps } from '../../ui';
 import { useDisplay, useReplica } from '../../workspace';
-import { AmountDueChip } from '../payments/amount-due-chip';
-import { getPackageAmountDue } from '../payments/selectors';
-import { SyncMark } from '../sync-status/sync-mark';
+import type { PackageGroup } from './package-groups';
+import { PackageHeading } from './package-heading';
 import { openPackage } from './package-navigation';
-import { PackageStatusChip } from './package-status-chip';
 import { formatExpiry, formatUsage } from './package-text';
 
-export function PackageRow({ sessionPackage }: { sessionPackage: SessionPackage }): ReactElement {
-  const replica = useReplica();
+function getDetailProps(isEmphasized: boolean): Pick<TextProps, 'variant' | 'color'> {
+  return isEmphasized
+    ? { variant: 'secondaryStrong', color: 'warning' }
+    : { variant: 'secondary', color: 'onSurfaceVariant' };
+}
+
+/** Emphasizes the detail that put the package in `group`. */
+export function PackageRow({
+  sessionPackage,
+  group,
+}: {
+  sessionPackage: SessionPackage;
+  group: PackageGroup;
+}): ReactElement {
   const { today } = useDisplay();
-  const { id, studentId, name, currency, expiresOn } = sessionPackage;
-  const student = replica.getRow('students', studentId);
+  const student = useReplica().getRow('students', sessionPackage.studentId);
   return (
-    <ListRow
-      title={student.name}
-      subtitle={`${formatUsage(sessionPackage)} · ${formatExpiry(expiresOn, today)}\n${name}`}
-      leading={<Avatar person={student} size={40} />}
-      trailing={
-        <Row>
-          <SyncMark rowId={id} />
-          <Column gap="xs" align="flex-end">
-            <AmountDueChip amount={getPackageAmountDue(replica, sessionPackage)} currency={currency} />
-            <PackageStatusChip sessionPackage={sessionPackage} />
-          </Column>
-        </Row>
-      }
-      onPress={() => openPackage(sessionPackage)}
-    />
+    <RowContainer onPress={() => openPackage(sessionPackage)}>
+      <Avatar person={student} size={40} />
+      <Column grow>
+        <PackageHeading title={student.name} sessionPackage={sessionPackage} />
+        <Text variant="secondary" numberOfLines={1}>
+          {sessionPackage.name}
+        </Text>
+        <Text {...getDetailProps(false)}>
+          <Text {...getDetailProps(group === 'runningLow')}>{formatUsage(sessionPackage)}</Text>
+          {' · '}
+          <Text {...getDetailProps(group === 'expiring')}>{formatExpiry(sessionPackage.expiresOn, today)}</Text>
+        </Text>
+      </Column>
+    </RowContainer>
   );
 }

@@ -3,10 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, CreditMeter, Row, Text } from '../../ui';
 import { useDisplay, useReplica } from '../../workspace';
-import { AmountDueChip } from '../payments/amount-due-chip';
-import { getPackageAmountDue } from '../payments/selectors';
-import { SyncMark } from '../sync-status/sync-mark';
-import { PackageStatusChip } from './package-status-chip';
+import { PackageHeading } from './package-heading';
 import { formatDaysUntil, formatExpiry } from './package-text';
 import { countBookedSessions } from './selectors';
 
@@ -20,16 +17,7 @@ export function PackageSummary({ sessionPackage }: { sessionPackage: SessionPack
 
   return (
     <Column gap="sm">
-      <Row wrap justify="space-between">
-        <Text variant="rowTitle" style={styles.shrink}>
-          {name}
-        </Text>
-        <Row wrap gap="xs" style={styles.shrink}>
-          <SyncMark rowId={id} />
-          <AmountDueChip amount={getPackageAmountDue(replica, sessionPackage)} currency={currency} />
-          <PackageStatusChip sessionPackage={sessionPackage} />
-        </Row>
-      </Row>
+      <PackageHeading title={name} sessionPackage={sessionPackage} />
       <Row wrap align="baseline">
         <Text variant="display">{`${usedSessions}/${totalSessions}`}</Text>
         <Text color="onSurfaceVariant" style={styles.usage}>
@@ -46,4 +34,4 @@ export function PackageSummary({ sessionPackage }: { sessionPackage: SessionPack
   );
 }
 
-const styles = StyleSheet.create({ shrink: { flexShrink: 1 }, usage: { flexGrow: 1 } });
+const styles = StyleSheet.create({ usage: { flexGrow: 1 } });

@@ -1,4 +1,4 @@
-import { countDaysBetween, formatMonthDay, type LocalDate, type SessionPackage } from '@tutor/domain';
+import { countDaysBetween, formatCount, formatMonthDay, type LocalDate, type SessionPackage } from '@tutor/domain';
 
 /** "6/10 used". */
 export function formatUsage({ usedSessions, totalSessions }: SessionPackage): string {
@@ -8,6 +8,13 @@ export function formatUsage({ usedSessions, totalSessions }: SessionPackage): st
 /** "Expires Feb 28" or "Expired Jan 3". */
 export function formatExpiry(expiresOn: LocalDate, today: LocalDate): string {
   return `${expiresOn < today ? 'Expired' : 'Expires'} ${formatMonthDay(expiresOn, today)}`;
+}
+
+/** "Started Jan 3" or "Starts Feb 1, with 2 sessions already used". */
+export function formatStart({ startsOn, initialUsedSessions }: SessionPackage, today: LocalDate): string {
+  const startText = `${startsOn > today ? 'Starts' : 'Started'} ${formatMonthDay(startsOn, today)}`;
+  if (initialUsedSessions === 0) return startText;
+  return `${startText}, with ${formatCount(initialUsedSessions, 'session')} already used`;
 }
 
 /** "today", "tomorrow" or "in 47 days". `date` must not be before `today`. */

@@ -38,7 +38,7 @@ export function PackagesScreen(): ReactElement {
         )}
         getKey={({ group, sessionPackage }) => `${group}:${sessionPackage.id}`}
         getSectionTitle={({ group }) => PACKAGE_GROUP_TITLES[group]}
-        renderItem={({ sessionPackage }) => <PackageRow sessionPackage={sessionPackage} />}
+        renderItem={(item) => <PackageRow {...item} />}
         header={
           <Column gap="sm">
             <SyncBanner />

@@ -53,7 +53,7 @@ export function StudentDetailsCard({ student }: { student: Student }): ReactElem
             <Icon icon={icon} size={18} />
             <Text variant="secondary" numberOfLines={2} style={styles.text}>
               <Text variant="secondaryStrong" color="onSurfaceVariant">{`${label}: `}</Text>
-              {values.join(' · ')}
+              {values.join(', ')}
             </Text>
           </Row>
         ))}

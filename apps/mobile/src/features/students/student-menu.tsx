@@ -7,9 +7,11 @@ import Share from 'lucide-react-native/icons/share';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
+import { useAccount } from '../../account/account-context';
 import { useAdapters } from '../../adapters/adapters-context';
 import { ActionSheet, type SheetAction } from '../../ui';
 import { useDisplay, useNow, useReplica } from '../../workspace';
+import { getTimeZoneLabel } from '../profile/time-zone-options';
 import { listUpcomingSessions } from '../sessions/selectors';
 import { openStudentEditor } from './student-navigation';
 import { useStudentStatusActions } from './use-student-status-actions';
@@ -21,6 +23,7 @@ export function StudentMenu({ student, onArchive, onClose }: StudentMenuProps): 
   const { device } = useAdapters();
   const { activateStudent } = useStudentStatusActions(student);
   const sessions = listUpcomingSessions(useReplica(), student.id, useNow());
+  const timeZoneLabel = getTimeZoneLabel(useAccount().professional.timezone);
 
   const actions: (SheetAction | false)[] = [
     { label: 'Edit student', icon: Pencil, onPress: () => openStudentEditor(student) },
@@ -28,7 +31,7 @@ export function StudentMenu({ student, onArchive, onClose }: StudentMenuProps): 
     sessions.length > 0 && {
       label: 'Share upcoming sessions',
       icon: Share,
-      onPress: () => device.shareText(formatUpcomingSessions({ student, sessions, display })),
+      onPress: () => device.shareText(formatUpcomingSessions({ student, sessions, display, timeZoneLabel })),
     },
     {
       label: 'Ask the assistant',

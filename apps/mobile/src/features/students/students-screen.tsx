@@ -1,4 +1,4 @@
-import { matchesName } from '@tutor/domain';
+import { matchesName, type Student } from '@tutor/domain';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Import from 'lucide-react-native/icons/import';
@@ -35,7 +35,9 @@ export function StudentsScreen(): ReactElement {
     () => ({ active: listStudents(replica, 'active'), archived: listStudents(replica, 'archived') }),
     [replica],
   );
-  const { active, archived } = studentsByFilter;
+  const matchesQuery = (student: Student): boolean => query === '' || matchesName(student.name, query);
+  const active = studentsByFilter.active.filter(matchesQuery);
+  const archived = studentsByFilter.archived.filter(matchesQuery);
 
   return (
     <Screen
@@ -49,16 +51,16 @@ export function StudentsScreen(): ReactElement {
     >
       <CardList
         {...pullToRefresh}
-        items={studentsByFilter[filter].filter((student) => matchesName(student.name, query))}
+        items={filter === 'active' ? active : archived}
         getKey={(student) => student.id}
         renderItem={(student) => <StudentRow student={student} />}
         header={
           <Column gap="sm">
             <SyncBanner />
-            {active.length + archived.length > 0 && (
+            {replica.countRows('students') > 0 && (
               <>
                 <SearchField label="Search by name" value={query} onChange={setQuery} />
-                <Row wrap>
+                <Row wrap role="radiogroup" aria-label="Filter by status">
                   <ChoiceChip
                     label={`Active ${active.length}`}
                     selected={filter === 'active'}
