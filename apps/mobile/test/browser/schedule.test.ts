@@ -73,7 +73,7 @@ test('swiping right shows the previous week', async () => {
   await swipe({ startX: 70, endX: 370 });
 
   await waitForVisibleBox(/^Mia Torres/);
-  expect(await readTitle()).toBe('Go to date, Jan 3–9, 1 session · 1 h');
+  expect(await readTitle()).toBe('Go to date, Jan 4–10, 1 session · 1 h');
 });
 
 test('swiping the week strip shows the first day of the next week', async () => {
@@ -97,6 +97,20 @@ test('a day chosen in the week strip is still shown after returning from a sessi
   await phone.pressButton('Back');
 
   expect(await waitForVisibleBox(/^Mia Torres, 10/)).toEqual(expectedBox);
+});
+
+test.each(['2027-01-13', '2027-03-01'])('saving a session on %s scrolls to its page', async (date) => {
+  await createStudent(phone.client);
+  await phone.openPath('/');
+  await phone.pressButton('New session');
+  await phone.pressButton(/Mia Torres/);
+  await phone.pressButton(/^Date,/);
+  await phone.page.getByLabel('Choose date').fill(date);
+  await phone.pressButton('Done');
+
+  await phone.pressButton('Save session');
+
+  expect((await waitForVisibleBox(/^Mia Torres, .*Scheduled$/)).width).toBeGreaterThan(250);
 });
 
 test('overlapping sessions are side by side in the week view', async () => {

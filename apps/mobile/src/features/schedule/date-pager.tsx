@@ -23,15 +23,16 @@ type DatePagerProps = {
   renderPage: (date: LocalDate) => ReactElement;
   /** Must give the pager a height. */
   style: StyleProp<ViewStyle>;
+  marginLeft?: number;
 };
 
 type PageSize = { width: number; height?: number };
 
 /** Pages through dates by swiping. Only the visible page and its two neighbours are mounted. */
-export function DatePager({ style, onDateChange, ...props }: DatePagerProps): ReactElement {
+export function DatePager({ style, marginLeft = 0, onDateChange, ...props }: DatePagerProps): ReactElement {
   const { date, daysPerPage } = props;
   // The window's width is an estimate that lets the first frame have content.
-  const [pageSize, setPageSize] = useState<PageSize>({ width: useWindowDimensions().width });
+  const [pageSize, setPageSize] = useState<PageSize>({ width: useWindowDimensions().width - marginLeft });
   const [anchor, setAnchor] = useState({ date, jumpCount: 0 });
   const [scrolledDate, setScrolledDate] = useState(date);
   const countPagesFrom = (otherDate: LocalDate): number => Math.abs(countDaysBetween(otherDate, date)) / daysPerPage;
@@ -53,7 +54,7 @@ export function DatePager({ style, onDateChange, ...props }: DatePagerProps): Re
   }
 
   return (
-    <View style={style} onLayout={handleLayout}>
+    <View style={[style, { marginLeft }]} onLayout={handleLayout}>
       <PageList
         key={`${anchor.jumpCount}:${pageSize.width}`}
         {...props}
@@ -65,7 +66,7 @@ export function DatePager({ style, onDateChange, ...props }: DatePagerProps): Re
   );
 }
 
-type PageListProps = Omit<DatePagerProps, 'style'> & { anchorDate: LocalDate; pageSize: PageSize };
+type PageListProps = Omit<DatePagerProps, 'style' | 'marginLeft'> & { anchorDate: LocalDate; pageSize: PageSize };
 
 function PageList({ date, daysPerPage, onDateChange, renderPage, anchorDate, pageSize }: PageListProps): ReactElement {
   const pageIndex = PAGE_RADIUS + countDaysBetween(anchorDate, date) / daysPerPage;

@@ -43,6 +43,7 @@ export function WeekGrid({ weekStartDate, days, onSelectWeek }: WeekGridProps): 
         daysPerPage={DAYS_PER_WEEK}
         onDateChange={onSelectWeek}
         renderPage={renderWeekPage}
+        marginLeft={HOUR_LABEL_WIDTH}
         style={styles.pager}
       />
     </ScrollView>
@@ -74,7 +75,7 @@ const HourLines = memo(function HourLines() {
 
 const useStyles = createThemedStyles((colors) => ({
   content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  pager: { position: 'absolute', top: 0, left: HOUR_LABEL_WIDTH, right: 0, height: GRID_HEIGHT },
+  pager: { position: 'absolute', top: 0, left: 0, right: 0, height: GRID_HEIGHT },
   hour: { height: HOUR_HEIGHT, flexDirection: 'row' },
   hourLabel: { width: HOUR_LABEL_WIDTH, top: -TEXT_STYLES.caption.lineHeight / 2, paddingRight: SPACING.xs },
   hourCell: { flex: 1, borderTopWidth: 1, borderTopColor: colors.outlineVariant, backgroundColor: colors.surface },
