@@ -10,6 +10,7 @@ import {
 import type { AssistantExchange, AssistantTurn, AssistantTurnPage, CreateAssistantTurnInput } from '@tutor/domain';
 import { useAccount } from '../../account/account-context';
 import { useIsOnline, useSyncEngine } from '../../workspace';
+import { assertPrivacyEditsSynced } from './assistant-errors';
 
 const TURNS_PATH = '/v1/assistant/turns';
 const HISTORY_FILTER = { queryKey: ['assistantTurns'] };
@@ -44,12 +45,13 @@ export function useAssistantHistory(): AssistantHistory {
 
 export function useAssistantRequest(): AssistantRequest {
   const { client } = useAccount();
-  const { runSync } = useSyncEngine();
+  const { runSync, queueStore } = useSyncEngine();
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn(body) {
       // The server builds the context, so a record made private offline must reach it first.
       await runSync();
+      assertPrivacyEditsSynced(queueStore.getState());
       return client.sendRequest<AssistantExchange>({
         method: 'POST',
         path: TURNS_PATH,

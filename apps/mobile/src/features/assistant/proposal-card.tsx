@@ -77,7 +77,7 @@ function NoFreeTimeCard({ turn, proposal }: ProposalCardProps): ReactElement {
   const date = proposal.dates.find((proposedDate) => proposedDate >= today) ?? today;
   return (
     <Card>
-      <CardHeading title="No free times" subtitle={`Nothing is left for ${formatTimeSearch(proposal, today)}.`} />
+      <CardHeading title="No free times" subtitle={`For ${formatTimeSearch(proposal, today)}`} />
       <Button
         compact
         variant="neutral"

@@ -10,26 +10,18 @@ import { useAssistantRequest } from './assistant-queries';
 
 type SummaryDraftSheetProps = {
   sessionId: string;
-  initialNotes: string;
-  /** Lets the caller keep the notes for when the sheet is opened again. */
+  notes: string;
   onChangeNotes: (notes: string) => void;
   onDraft: (summary: string) => void;
   onClose: () => void;
 };
 
-export function SummaryDraftSheet({ onClose, ...formProps }: SummaryDraftSheetProps): ReactElement {
-  return (
-    <Sheet title="Draft with assistant" onClose={onClose}>
-      <SummaryDraftForm {...formProps} />
-    </Sheet>
-  );
-}
-
-function SummaryDraftForm(props: Omit<SummaryDraftSheetProps, 'onClose'>): ReactElement {
-  const { sessionId, initialNotes, onChangeNotes, onDraft } = props;
+export function SummaryDraftSheet(props: SummaryDraftSheetProps): ReactElement {
+  const { sessionId, notes, onChangeNotes, onDraft, onClose } = props;
   const isOnline = useIsOnline();
   const request = useAssistantRequest();
-  const [notes, setNotes] = useState(initialNotes);
+  // The field is uncontrolled, because a sheet's children receive new props one render late.
+  const [initialNotes] = useState(notes);
   // A model can mistake notes such as "book Thursday" for a request for free times.
   const hasFailed = request.isError || Boolean(request.data?.assistantTurn.proposal);
 
@@ -45,7 +37,25 @@ function SummaryDraftForm(props: Omit<SummaryDraftSheetProps, 'onClose'>): React
   }
 
   return (
-    <>
+    <Sheet
+      title="Draft with assistant"
+      onClose={onClose}
+      footer={
+        <>
+          {!isOnline && <SyncBanner offlineMessage={ASSISTANT_OFFLINE_MESSAGE} />}
+          {hasFailed && isOnline && (
+            <Banner icon={CircleAlert} tone="error" title={describeAssistantError(request.error)} />
+          )}
+          <Button
+            icon={Sparkles}
+            label={hasFailed ? 'Retry' : 'Write draft'}
+            disabled={!isOnline || notes.trim() === ''}
+            loading={request.isPending}
+            onPress={requestDraft}
+          />
+        </>
+      }
+    >
       <TextField
         label="What happened?"
         placeholder="A few words are enough"
@@ -53,23 +63,9 @@ function SummaryDraftForm(props: Omit<SummaryDraftSheetProps, 'onClose'>): React
         multiline
         autoFocus
         maxLength={LIMITS.maxTextLength - SUMMARY_PROMPT_PREFIX.length}
-        value={notes}
-        onChangeText={(text) => {
-          setNotes(text);
-          onChangeNotes(text);
-        }}
+        defaultValue={initialNotes}
+        onChangeText={onChangeNotes}
       />
-      {!isOnline && <SyncBanner offlineMessage={ASSISTANT_OFFLINE_MESSAGE} />}
-      {hasFailed && isOnline && (
-        <Banner icon={CircleAlert} tone="error" title={describeAssistantError(request.error)} />
-      )}
-      <Button
-        icon={Sparkles}
-        label={hasFailed ? 'Retry' : 'Write draft'}
-        disabled={!isOnline || notes.trim() === ''}
-        loading={request.isPending}
-        onPress={requestDraft}
-      />
-    </>
+    </Sheet>
   );
 }

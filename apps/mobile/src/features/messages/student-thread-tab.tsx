@@ -74,7 +74,7 @@ function ThreadEmptyState({ kindFilter }: { kindFilter: MessageKind | null }): R
     <EmptyState
       icon={MessagesSquare}
       title="Nothing in the thread yet"
-      message="Keep notes, questions, plans and updates here. Only you see them unless you share one."
+      message="Keep your own log of notes, questions, plans and updates."
     />
   );
 }

@@ -1,7 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { getChangedFields, LIMITS, type Session, type SessionRecordContent } from '@tutor/domain';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 import { createOptionalTextSchema, createRequiredTextSchema, FormScreen } from '../../forms';
@@ -44,6 +44,7 @@ function LoadedRecordForm(props: LoadedRecordFormProps): ReactElement {
   const form = useForm({ resolver: valibotResolver(recordSchema), defaultValues });
   const [restoredDraft] = useState(props.draft);
   const [blockedClose, setBlockedClose] = useState<{ leaveScreen: () => void } | null>(null);
+  const isClosingRef = useRef(false);
 
   // The draft is applied as a change, not as default values, so closing the form still asks about it.
   useLayoutEffect(() => {
@@ -51,6 +52,8 @@ function LoadedRecordForm(props: LoadedRecordFormProps): ReactElement {
   }, [form, restoredDraft]);
 
   const handleChange = useEffectEvent((values: RecordFormValues) => {
+    // A closing keyboard can commit an autocorrection, which must not restore a saved or discarded draft.
+    if (isClosingRef.current) return;
     // After a failed write the text is still in the form, and Save or Keep draft reports the failure.
     saveDraft(getChangedFields(defaultValues, values)).catch(() => undefined);
   });
@@ -61,11 +64,13 @@ function LoadedRecordForm(props: LoadedRecordFormProps): ReactElement {
 
   async function saveRecord(content: SessionRecordContent): Promise<void> {
     await onSubmit(content);
+    isClosingRef.current = true;
     await saveDraft({});
   }
 
   async function closeWithDraft(draft: RecordDraft): Promise<void> {
     await saveDraft(draft);
+    isClosingRef.current = true;
     setBlockedClose(null);
     blockedClose?.leaveScreen();
   }

@@ -1,4 +1,5 @@
 import { getDemoStudentId } from '../../../../server/dev/demo/demo-students';
+import { createSession } from '../../../../server/test/factories';
 
 const MIA_ID = getDemoStudentId('Mia Torres');
 const MIA_PATH = `/assistant?studentId=${MIA_ID}`;
@@ -68,6 +69,30 @@ export const scenes = [
       await createExchange(phone, 'Plan the next session');
       await phone.openPath('/assistant');
       await phone.pressButton('Save as note');
+    },
+  },
+  {
+    name: 'assistant-long-text-and-booked',
+    async prepare(phone) {
+      await phone.client.patch(`/v1/students/${MIA_ID}`, {
+        name: 'Alexandria Featherstonehaugh-Cholmondeley de la Cruz',
+      });
+      await createExchange(phone, 'Find an hour on Thursday afternoon');
+      const session = await createSession(phone.client, { studentId: MIA_ID, startsAt: '2027-01-14T20:00:00Z' });
+      await createExchange(
+        phone,
+        'Write an update for her parents that covers the backhand and the qualifier next month',
+      );
+      await phone.openPath(`/assistant?sessionId=${session.id}`);
+      await phone.page.getByText('Open session').waitFor();
+    },
+  },
+  {
+    name: 'assistant-loading',
+    phoneOptions: {},
+    async prepare(phone) {
+      await phone.page.route(TURNS_URL_PATTERN, () => undefined);
+      await phone.openPath('/assistant');
     },
   },
   {

@@ -1,4 +1,9 @@
-import type { AssistantContextIds, AssistantTurn, AssistantTurnPage } from '@tutor/domain';
+import {
+  createNotFoundError,
+  type AssistantContextIds,
+  type AssistantTurn,
+  type AssistantTurnPage,
+} from '@tutor/domain';
 import type { Generated, SelectQueryBuilder } from 'kysely';
 import type { AccountScope, DatabaseSchema } from '../../database/schema';
 
@@ -32,12 +37,15 @@ export function listAssistantTurns(scope: AccountScope): Promise<AssistantTurn[]
   return selectTurns(scope).execute();
 }
 
-/** `cursor` is the id of the previous page's last turn. When that turn no longer exists, the page is empty. */
+/** `cursor` is the id of the previous page's last turn. Throws `not_found` when that turn does not exist. */
 export async function getTurnPage(scope: AccountScope, cursor: string | undefined): Promise<AssistantTurnPage> {
   let query = selectTurns(scope).limit(PAGE_SIZE + 1);
   if (cursor) {
-    const cursorQuery = selectTurns(scope).clearSelect().select('sequenceNumber').where('id', '=', cursor);
-    query = query.where('sequenceNumber', '<', cursorQuery);
+    const { sequenceNumber } = await selectTurns(scope)
+      .select('sequenceNumber')
+      .where('id', '=', cursor)
+      .executeTakeFirstOrThrow(() => createNotFoundError('assistantTurns', cursor));
+    query = query.where('sequenceNumber', '<', sequenceNumber);
   }
   const rows = await query.execute();
   const turns = rows.slice(0, PAGE_SIZE);

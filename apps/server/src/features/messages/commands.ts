@@ -12,6 +12,8 @@ async function getInputLinks(scope: AccountScope, input: domain.UpdateMessageInp
 }
 
 export async function createMessage(transaction: WriteTransaction, input: domain.CreateMessageInput): Promise<void> {
+  // An unknown student answers 404 before its links are compared.
+  await getRow(transaction, 'students', input.studentId);
   const links = await getInputLinks(transaction, input);
   await saveChanges(transaction, domain.createMessage({ input, links, now: transaction.editedAt }));
 }
