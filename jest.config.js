@@ -49,7 +49,14 @@ module.exports = {
     },
     createAppProject('ios'),
     createAppProject('android'),
-    { ...nodeProject, displayName: 'browser', rootDir: 'apps/mobile', testMatch: ['<rootDir>/test/browser/*.test.ts'] },
+    {
+      ...nodeProject,
+      displayName: 'browser',
+      rootDir: 'apps/mobile',
+      testMatch: ['<rootDir>/test/browser/*.test.ts'],
+      globalSetup: '<rootDir>/test/browser/global-setup.js',
+      globalTeardown: '<rootDir>/test/browser/global-teardown.js',
+    },
     { ...nodeProject, displayName: 'bundle', rootDir: 'apps/mobile', testMatch: ['<rootDir>/test/bundle/*.test.ts'] },
   ],
 };

@@ -1,15 +1,26 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeIn, LayoutAnimationConfig } from 'react-native-reanimated';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 import { createThemedStyles, RADII } from './theme';
 
 const MAX_SEGMENT_COUNT = 20;
 
-type CreditMeterProps = { totalCount: number; usedCount: number; bookedCount?: number };
+type CreditMeterProps = {
+  totalCount: number;
+  usedCount: number;
+  bookedCount?: number;
+  /** Draws attention to the credit that was just used. */
+  animatesLastUsed?: boolean;
+};
 type Segment = { kind: 'used' | 'booked' | 'free'; creditCount: number };
 
 /** One segment per credit: filled when used, outlined when booked. A large package gets one segment per kind. */
-export function CreditMeter({ totalCount, usedCount, bookedCount = 0 }: CreditMeterProps): ReactElement {
+export function CreditMeter({
+  totalCount,
+  usedCount,
+  bookedCount = 0,
+  animatesLastUsed,
+}: CreditMeterProps): ReactElement {
   const styles = useStyles();
   const coveredCount = Math.min(bookedCount, totalCount - usedCount);
   const groups: Segment[] = [
@@ -26,17 +37,15 @@ export function CreditMeter({ totalCount, usedCount, bookedCount = 0 }: CreditMe
 
   return (
     <View aria-hidden style={styles.meter}>
-      <LayoutAnimationConfig skipEntering>
-        {segments.map(({ kind, creditCount }, index) => {
-          const style = [styles.segment, styles[kind], { flex: creditCount }];
-          const isLastUsed = index === usedCount - 1;
-          return isLastUsed ? (
-            <Animated.View key={index} entering={FadeIn} style={style} />
-          ) : (
-            <View key={index} style={style} />
-          );
-        })}
-      </LayoutAnimationConfig>
+      {segments.map(({ kind, creditCount }, index) => {
+        const style = [styles.segment, styles[kind], { flex: creditCount }];
+        const isLastUsed = index === usedCount - 1;
+        return animatesLastUsed && isLastUsed ? (
+          <Animated.View key={index} entering={ZoomIn.delay(120).duration(200)} style={style} />
+        ) : (
+          <View key={index} style={style} />
+        );
+      })}
     </View>
   );
 }

@@ -56,8 +56,8 @@ function SheetSurface({ title, header, onClose, footer, fullHeight, children }: 
 
   return (
     <Animated.View entering={FadeIn.duration(140)} exiting={FadeOut.duration(120)} style={styles.backdrop}>
-      <Pressable role="button" aria-label="Close sheet" onPress={() => onClose()} style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView behavior="padding" style={[styles.position, { paddingTop: insets.top + SPACING.lg }]}>
+        <Pressable role="button" aria-label="Close sheet" onPress={() => onClose()} style={StyleSheet.absoluteFill} />
         <Animated.View
           role="dialog"
           aria-modal
@@ -99,7 +99,7 @@ function SheetSurface({ title, header, onClose, footer, fullHeight, children }: 
 
 const useStyles = createThemedStyles((colors) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  position: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  position: { flex: 1, justifyContent: 'flex-end' },
   surface: {
     flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,

@@ -40,7 +40,7 @@ function createRouter(services: Services, routes: readonly Route[]): Router {
 }
 
 function createSecurityHeadersMiddleware(): Middleware {
-  const setSecurityHeaders = helmet({ crossOriginResourcePolicy: { policy: 'same-site' } });
+  const setSecurityHeaders = helmet();
   return (ctx, next) => {
     setSecurityHeaders(ctx.req, ctx.res, () => ctx.set('Cache-Control', 'no-store'));
     return next();

@@ -9,6 +9,8 @@ export function sendMediaFile(ctx: Context, { mediaDirectory, storageKey, conten
   // `send` keeps the status that it finds, and Koa starts at 404.
   ctx.status = 200;
   ctx.set({ 'Content-Type': contentType, 'Cache-Control': 'private, max-age=900' });
+  // A signed URL is its own credential, so a page of any origin may embed it.
+  ctx.set('Cross-Origin-Resource-Policy', 'cross-origin');
   return new Promise((resolve, reject) => {
     ctx.res.once('close', () => {
       ctx.respond = false;
