@@ -18,6 +18,7 @@ const HISTORY_FILTER = { queryKey: ['assistantTurns'] };
 const REQUEST_TIMEOUT_MS = 35_000;
 
 type HistoryData = InfiniteData<AssistantTurnPage, string | null>;
+const EMPTY_HISTORY: HistoryData = { pages: [{ turns: [], nextCursor: null }], pageParams: [null] };
 
 /** `data` is newest first. */
 export type AssistantHistory = UseInfiniteQueryResult<AssistantTurn[]>;
@@ -63,20 +64,21 @@ export function useAssistantRequest(): AssistantRequest {
   });
 }
 
-function addExchange(queryClient: QueryClient, { userTurn, assistantTurn }: AssistantExchange): void {
-  const history = queryClient.setQueryData<HistoryData>(HISTORY_FILTER.queryKey, (data) => {
-    if (!data || listTurns(data).some(({ id }) => id === userTurn.id)) return data;
-    const pages = data.pages.map((page, index) =>
-      index === 0 ? { ...page, turns: [assistantTurn, userTurn, ...page.turns] } : page,
-    );
-    return { ...data, pages };
-  });
-  // A fetch that is still running started before the exchange, and its result would replace it.
-  if (!history || queryClient.isFetching(HISTORY_FILTER) > 0) {
-    void queryClient
-      .cancelQueries(HISTORY_FILTER, { revert: false })
-      .then(() => queryClient.invalidateQueries(HISTORY_FILTER));
-  }
+/** Shows the exchange at once, also when the earlier turns could not be loaded. */
+async function addExchange(queryClient: QueryClient, exchange: AssistantExchange): Promise<void> {
+  // The result of a fetch that started before the exchange would replace it.
+  await queryClient.cancelQueries(HISTORY_FILTER);
+  const history = queryClient.getQueryData<HistoryData>(HISTORY_FILTER.queryKey);
+  queryClient.setQueryData(HISTORY_FILTER.queryKey, prependExchange(history ?? EMPTY_HISTORY, exchange));
+  if (!history) void queryClient.invalidateQueries(HISTORY_FILTER);
+}
+
+function prependExchange(history: HistoryData, { userTurn, assistantTurn }: AssistantExchange): HistoryData {
+  if (listTurns(history).some(({ id }) => id === userTurn.id)) return history;
+  const pages = history.pages.map((page, index) =>
+    index === 0 ? { ...page, turns: [assistantTurn, userTurn, ...page.turns] } : page,
+  );
+  return { ...history, pages };
 }
 
 export function useClearHistory(): () => Promise<void> {
@@ -85,7 +87,6 @@ export function useClearHistory(): () => Promise<void> {
   return async () => {
     await client.sendRequest({ method: 'DELETE', path: TURNS_PATH });
     await queryClient.cancelQueries(HISTORY_FILTER);
-    const emptyHistory: HistoryData = { pages: [{ turns: [], nextCursor: null }], pageParams: [null] };
-    queryClient.setQueryData(HISTORY_FILTER.queryKey, emptyHistory);
+    queryClient.setQueryData(HISTORY_FILTER.queryKey, EMPTY_HISTORY);
   };
 }

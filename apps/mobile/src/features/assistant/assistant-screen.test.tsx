@@ -21,6 +21,14 @@ function createExchanges(client, exchangeCount) {
   return Promise.all(Array.from({ length: exchangeCount }, () => client.post(TURNS_PATH, { content: 'Hello' })));
 }
 
+/** Answers with 429, which the queue retries and which leaves the app online. */
+function refuseRequests(phone, methodAndPath) {
+  const headers = new Map([['X-Request-Id', 'test']]);
+  const response = { status: 429, headers, json: async () => ({ error: { code: 'rate_limited' } }) };
+  phone.adapters.network.interceptRequest = (sendRequest, { method, path }) =>
+    `${method} ${path}` === methodAndPath ? response : sendRequest();
+}
+
 async function sendPrompt(prompt) {
   await fillField('Ask the assistant', prompt);
   await pressButton('Send');
@@ -68,6 +76,17 @@ describe('an answer', () => {
 
     await screen.findByRole('button', { name: 'Save session' });
     expect(screen.getByRole('button', { name: /Mia Torres/ })).toBeOnTheScreen();
+  });
+
+  test('is shown when the history cannot be loaded', async () => {
+    const phone = await app.createPhone();
+    refuseRequests(phone, `GET ${TURNS_PATH}`);
+    await phone.launchApp('/assistant');
+    await enqueueReply('Try target games.');
+
+    await sendPrompt('Any ideas?');
+
+    expect(await screen.findByText('Try target games.')).toBeOnTheScreen();
   });
 
   test('is gone after the history is cleared', async () => {
@@ -218,12 +237,9 @@ describe('the context', () => {
 });
 
 describe('a record made private on the phone', () => {
-  /** Leaves the edit in the queue by answering its request with 429, and opens the assistant on its session. */
+  /** Leaves the edit in the queue, and opens the assistant on its session. */
   async function queuePrivacyEdit(phone, record) {
-    const headers = new Map([['X-Request-Id', 'test']]);
-    const refusal = { status: 429, headers, json: async () => ({ error: { code: 'rate_limited' } }) };
-    phone.adapters.network.interceptRequest = (sendRequest, { method }) =>
-      method === 'PATCH' ? refusal : sendRequest();
+    refuseRequests(phone, `PATCH /v1/session-records/${record.id}`);
     await phone.launchApp(`/assistant?sessionId=${record.sessionId}`);
     await phone.openPath(`/records/${record.id}/edit`);
     await setSwitch('Private', true);

@@ -1,4 +1,4 @@
-import { compareStrings, formatPosition, formatRelativeInstant } from '@tutor/domain';
+import { compareStrings, formatRelativeInstant, formatVideoDuration } from '@tutor/domain';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../ui';
@@ -20,7 +20,7 @@ export function VideoPickerSheet({ studentId, ...pickerProps }: LinkPickerProps)
       rows={videos}
       describeRow={({ recordedAt, durationS }) => ({
         title: formatRelativeInstant(recordedAt, display),
-        subtitle: `${formatPosition(durationS)} long`,
+        subtitle: `${formatVideoDuration(durationS)} long`,
       })}
       emptyState={
         <EmptyState

@@ -137,6 +137,12 @@ describe('the history', () => {
     expect(response.body).toMatchObject({ turns: [{ role: 'assistant' }, { content: 'Oldest' }], nextCursor: null });
   });
 
+  test('answers 404 for an unknown cursor', async () => {
+    const response = await (await server.createClient()).get(`${TURNS_PATH}?cursor=${randomUUID()}`);
+
+    expect(response.status).toBe(404);
+  });
+
   test('omits a prompt that got no answer', async () => {
     const client = await server.createClient();
     server.assistantProvider.enqueueFailure();
