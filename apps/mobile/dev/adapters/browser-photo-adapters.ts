@@ -2,6 +2,7 @@ import type { PhotoAdapters, PhotoPicker } from '../../src/adapters/photo/photo-
 import { pickPhoto } from '../../src/adapters/photo/pick-photo';
 
 const photoPicker: PhotoPicker = {
+  canUseCamera: true,
   // expo-image-picker always reports the camera as granted in a browser.
   async pickPhoto(source) {
     const isDenied = source === 'camera' && (await navigator.permissions.query({ name: 'camera' })).state === 'denied';
@@ -11,5 +12,5 @@ const photoPicker: PhotoPicker = {
 };
 
 export function createBrowserPhotoAdapters(): PhotoAdapters {
-  return { photoPicker, imageCache: { findImageUri: () => Promise.resolve(null) } };
+  return { photoPicker };
 }

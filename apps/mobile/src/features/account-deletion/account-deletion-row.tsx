@@ -1,16 +1,16 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../account/account-context';
-import { ListRow, StatusChip } from '../../ui';
+import { MenuRow } from '../more/menu-row';
 
 export function AccountDeletionRow({ onPress }: { onPress: () => void }): ReactElement {
   const { deletionRequestedAt } = useAccount().professional;
   return (
-    <ListRow
+    <MenuRow
       icon={Trash}
+      tone="neutral"
       title="Delete account"
-      color="error"
-      trailing={deletionRequestedAt ? <StatusChip label="Requested" tone="error" /> : undefined}
+      badge={deletionRequestedAt ? { label: 'Requested', tone: 'error' } : undefined}
       onPress={onPress}
     />
   );

@@ -21,13 +21,13 @@ const INTRODUCTIONS: Record<Exclude<AccountStatus, 'approved'>, ScreenIntroducti
     icon: Hourglass,
     tone: 'warning',
     title: 'Your account is under review',
-    message: 'The app opens by itself as soon as you are approved.',
+    message: "Your schedule opens here as soon as you're approved. Meanwhile, tell us about yourself.",
   },
   rejected: {
     icon: CircleX,
     tone: 'error',
     title: 'Your application was rejected',
-    message: 'You can still update your profile. If the decision changes, the app opens by itself.',
+    message: 'You can still update your profile. If the decision changes, your schedule opens here.',
   },
   suspended: {
     icon: CirclePause,
@@ -58,7 +58,9 @@ export function ApprovalGateScreen(): ReactElement | null {
       }
     >
       <ConnectionBanner message="This is your last known status." />
-      <ScreenIntroduction {...INTRODUCTIONS[status]} />
+      <Column justify="center" style={styles.introduction}>
+        <ScreenIntroduction align="center" {...INTRODUCTIONS[status]} />
+      </Column>
       {status === 'pending' && (
         <>
           <ApplicationSteps professional={professional} />
@@ -72,14 +74,14 @@ export function ApprovalGateScreen(): ReactElement | null {
           </Card>
         </Section>
       )}
-      <Column justify="flex-end" style={styles.deletion}>
-        <RowGroup>
-          <AccountDeletionRow onPress={() => router.push('/approval/account-deletion')} />
-        </RowGroup>
-      </Column>
+
+      <RowGroup>
+        <AccountDeletionRow onPress={() => router.push('/approval/account-deletion')} />
+      </RowGroup>
+
       {signOutSheet}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ deletion: { flexGrow: 1 } });
+const styles = StyleSheet.create({ introduction: { flexGrow: 1 } });

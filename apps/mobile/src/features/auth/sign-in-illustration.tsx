@@ -29,8 +29,8 @@ export function SignInIllustration(): ReactElement {
         style={StyleSheet.absoluteFill}
       >
         <G fill="none" stroke={colors.primary} strokeWidth={1.5} opacity={0.16}>
-          <Path d="M0 170h340M100 0v46h140V0M100 340v-46h140v46" />
-          <Circle cx={170} cy={170} r={92} />
+          <Path d="M0 170h340" />
+          <Circle cx={170} cy={170} r={124} />
           <Circle cx={170} cy={170} r={186} />
         </G>
       </Svg>
@@ -82,7 +82,6 @@ function SessionCard(): ReactElement {
   const { colors } = useAppTheme();
   return (
     <G transform="translate(62 116)" strokeLinecap="round" strokeLinejoin="round">
-      <Rect x={4} y={6} width={208} height={78} rx={RADII.card} fill={colors.shadow} opacity={0.35} />
       <Rect width={216} height={78} rx={RADII.card} fill={colors.surface} stroke={colors.outlineVariant} />
       <Circle cx={32} cy={30} r={16} fill={colors.infoContainer} />
       <G fill="none" stroke={colors.info} strokeWidth={1.8}>

@@ -1,14 +1,17 @@
+import { router } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { QueueState } from '../../sync/mutation';
 import { listUnsentMutations } from '../../sync/queue-transitions';
 import { useIsOnline, useSyncEngine } from '../../workspace';
-import { MoreRow, type RowBadge } from './more-row';
+import { MenuRow, type RowBadge } from './menu-row';
 
 export function SyncStatusRow(): ReactElement {
   const badge = getSyncBadge(useStore(useSyncEngine().queueStore), useIsOnline());
-  return <MoreRow icon={RefreshCw} tone="info" title="Sync status" badge={badge} path="/sync" />;
+  return (
+    <MenuRow icon={RefreshCw} tone="info" title="Sync status" badge={badge} onPress={() => router.push('/sync')} />
+  );
 }
 
 function getSyncBadge(queueState: QueueState, isOnline: boolean): RowBadge {

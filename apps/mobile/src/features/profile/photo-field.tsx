@@ -26,7 +26,7 @@ export function PhotoField({ control }: { control: ProfileControl }): ReactEleme
   }
 
   const actions: SheetAction[] = [
-    { label: 'Take a photo', icon: Camera, onPress: () => pickPhoto('camera') },
+    ...(photoPicker.canUseCamera ? [{ label: 'Take a photo', icon: Camera, onPress: () => pickPhoto('camera') }] : []),
     { label: 'Choose from gallery', icon: Images, onPress: () => pickPhoto('library') },
     ...(hasPhoto ? [{ label: 'Remove photo', icon: Trash, isDestructive: true, onPress: removePhoto }] : []),
   ];
@@ -47,7 +47,7 @@ export function PhotoField({ control }: { control: ProfileControl }): ReactEleme
           <PermissionDeniedState
             icon={CameraOff}
             title="Camera access is off"
-            message="Allow the camera in Settings to take your profile photo, or choose one from your gallery."
+            message="Allow the camera in Settings to take your profile photo."
           />
         </Sheet>
       )}

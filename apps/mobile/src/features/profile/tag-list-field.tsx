@@ -77,6 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.chip,
     backgroundColor: colors.primaryContainer,
   },

@@ -79,7 +79,11 @@ export const scenes = [
       await phone.openPath('/account-deletion');
     },
   },
-  { name: 'more-offline-long-name', phoneOptions: { name: LONG_NAME }, prepare: addStudentOffline },
+  {
+    name: 'more-offline-long-name',
+    phoneOptions: { name: LONG_NAME, email: 'alexandria.featherstonehaugh@riverside.example.com' },
+    prepare: addStudentOffline,
+  },
   {
     name: 'sign-out-unsent-work',
     phoneOptions: { email: 'tom@example.com' },
@@ -90,7 +94,7 @@ export const scenes = [
   },
   {
     name: 'sign-out',
-    phoneOptions: {},
+    phoneOptions: { email: 'whitfield@example.com' },
     async prepare(phone) {
       await phone.openPath('/more');
       await phone.pressButton('Sign out');
@@ -101,14 +105,14 @@ export const scenes = [
     phoneOptions: {},
     async prepare(phone) {
       const portrait = await renderPortrait(phone);
-      phone.page.once('filechooser', (chooser) => chooser.setFiles(portrait));
+      phone.page.on('filechooser', (chooser) => chooser.setFiles(portrait));
       await phone.openPath('/more');
-      await phone.pressButton(/^Profile/);
+      await phone.pressButton(/^Edit profile/);
       await phone.pressButton('Add photo');
       await phone.pressButton('Choose from gallery');
       await phone.page.getByText('Change photo').waitFor();
       await phone.pressButton('Save profile');
-      await phone.pressButton(/^Profile/);
+      await phone.pressButton(/^Edit profile/);
       await phone.pressButton('Change photo');
     },
   },

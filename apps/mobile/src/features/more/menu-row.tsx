@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { Icon, IconBadge, ListRow, Row, StatusChip, type IconSource, type Tone } from '../../ui';
 
 export type RowBadge = { label: string; tone: Tone };
 
-type MoreRowProps = { icon: IconSource; tone?: Tone; title: string; badge?: RowBadge; path: string };
+type MenuRowProps = { icon: IconSource; tone?: Tone; title: string; badge?: RowBadge; onPress: () => void };
 
-export function MoreRow({ icon, tone, title, badge, path }: MoreRowProps): ReactElement {
+export function MenuRow({ icon, tone, title, badge, onPress }: MenuRowProps): ReactElement {
   return (
     <ListRow
       leading={<IconBadge icon={icon} tone={tone} size={34} />}
@@ -19,7 +18,7 @@ export function MoreRow({ icon, tone, title, badge, path }: MoreRowProps): React
           <Icon icon={ChevronRight} size={18} />
         </Row>
       }
-      onPress={() => router.push(path)}
+      onPress={onPress}
     />
   );
 }

@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+import { waitUntil } from '../../../../server/test/wait-until';
+import { setUpApp } from '../../../test/set-up-app';
+import { fillField } from '../../../test/user-actions';
+
+const app = setUpApp();
+
+const listButtonNames = () => screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel);
+
+test.each(['rejected', 'suspended'])('shows a %s account the reason', async (status) => {
+  const phone = await app.createPhone({ status, statusReason: 'Expired certificate' });
+
+  await phone.launchApp();
+
+  expect(screen.getByText('Expired certificate')).toBeOnTheScreen();
+});
+
+test.each([
+  ['rejected', ['Delete account', 'Sign out', 'Edit profile']],
+  ['suspended', ['Delete account', 'Sign out']],
+])('offers a %s account %j', async (status, expectedNames) => {
+  const phone = await app.createPhone({ status });
+
+  await phone.launchApp();
+
+  expect(listButtonNames()).toEqual(expectedNames);
+});
+
+test('shows the gate when a link opens a data screen', async () => {
+  const phone = await app.createPhone({ status: 'pending' });
+
+  await phone.launchApp('/students');
+
+  expect(await screen.findByText('Your account is under review')).toBeOnTheScreen();
+});
+
+test('opens the tabs after an approval, without a restart', async () => {
+  const phone = await app.createPhone({ status: 'pending' });
+  await phone.launchApp();
+  // The launch and the gate each read the status once before the first poll.
+  await waitUntil(() => phone.adapters.network.requests.filter((request) => request === 'GET /v1/me').length >= 2);
+
+  await app.server.call('setAccountStatus', phone.account.professionalId, 'approved');
+
+  expect(await screen.findByRole('tab', { name: 'Schedule' })).toBeOnTheScreen();
+});
+
+test('closes an editor with unsaved changes at a suspension', async () => {
+  const phone = await app.createPhone();
+  await phone.launchApp('/students/new');
+  await fillField('Name', 'Mia');
+
+  await app.server.call('setAccountStatus', phone.account.professionalId, 'suspended', 'Expired certificate');
+
+  expect(await screen.findByText('Your account is suspended')).toBeOnTheScreen();
+});
+
+test('says that the status is cached when launched offline', async () => {
+  const phone = await app.createPhone({ status: 'pending' });
+  await phone.setConnected(false);
+
+  await phone.launchApp();
+
+  expect(await screen.findByText(/This is your last known status/)).toBeOnTheScreen();
+});
