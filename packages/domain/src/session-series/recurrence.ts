@@ -1,5 +1,6 @@
 import { createInvalidInputError } from '../domain-error';
 import { LIMITS } from '../limits';
+import { DAYS_PER_WEEK, listWeekDates } from '../schedule';
 import {
   addDays,
   countDaysBetween,
@@ -7,7 +8,6 @@ import {
   getLocalDateTime,
   getWeekday,
   getWeekStartDate,
-  listDates,
   type Instant,
   type LocalDate,
   type LocalTime,
@@ -25,7 +25,7 @@ export type Recurrence = RecurrencePattern & { timeZone: string; startTime: Loca
 export function listPatternDates(pattern: RecurrencePattern, dateCount: number): LocalDate[] {
   const { startDate, weekdays, intervalWeeks } = pattern;
   const listMatchingDates = (weekStartDate: LocalDate): LocalDate[] =>
-    listDates(weekStartDate, addDays(weekStartDate, 6)).filter((date) => weekdays.includes(getWeekday(date)));
+    listWeekDates(weekStartDate).filter((date) => weekdays.includes(getWeekday(date)));
 
   const [firstDate] = listMatchingDates(startDate);
   if (!firstDate) return [];
@@ -33,7 +33,7 @@ export function listPatternDates(pattern: RecurrencePattern, dateCount: number):
   let weekStartDate = getWeekStartDate(firstDate, MONDAY);
   while (dates.length < dateCount) {
     dates.push(...listMatchingDates(weekStartDate).filter((date) => date >= firstDate));
-    weekStartDate = addDays(weekStartDate, intervalWeeks * 7);
+    weekStartDate = addDays(weekStartDate, intervalWeeks * DAYS_PER_WEEK);
   }
   return dates.slice(0, dateCount);
 }
@@ -60,6 +60,6 @@ export function expandRecurrence(recurrence: Recurrence): Instant[] {
 /** Returns the same weekday and local time in the first later week in which that is after `today`. */
 export function getNextWeeklyStart(startsAt: Instant, today: LocalDate, timeZone: string): Instant {
   const { date, time } = getLocalDateTime(startsAt, timeZone);
-  const elapsedWeekCount = Math.max(0, Math.floor(countDaysBetween(date, today) / 7));
-  return getInstant(addDays(date, (elapsedWeekCount + 1) * 7), time, timeZone);
+  const elapsedWeekCount = Math.max(0, Math.floor(countDaysBetween(date, today) / DAYS_PER_WEEK));
+  return getInstant(addDays(date, (elapsedWeekCount + 1) * DAYS_PER_WEEK), time, timeZone);
 }

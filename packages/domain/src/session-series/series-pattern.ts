@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '../schedule';
 import type { Session } from '../sessions';
 import { compareStrings } from '../text';
 import {
@@ -44,8 +45,10 @@ export function inferSeriesPattern(seriesSessions: readonly Session[], timeZone:
   const isRepeating = countDaysBetween(firstOccurrence.date, lastOccurrence.date) >= MIN_REPEATING_DAY_COUNT;
   const regularOccurrences = isRepeating ? omitRescheduledOccurrences(occurrences) : occurrences;
   const template = regularOccurrences.at(-1) ?? lastOccurrence;
-  const intervalWeeks = hasDayGap(occurrences, 14) && !hasDayGap(occurrences, 7) ? 2 : 1;
-  const lastCycle = regularOccurrences.filter(({ date }) => countDaysBetween(date, template.date) < intervalWeeks * 7);
+  const intervalWeeks = hasWeekGap(occurrences, 2) && !hasWeekGap(occurrences, 1) ? 2 : 1;
+  const lastCycle = regularOccurrences.filter(
+    ({ date }) => countDaysBetween(date, template.date) < intervalWeeks * DAYS_PER_WEEK,
+  );
   return {
     weekdays: Array.from(new Set([...lastCycle, template].map(({ weekday }) => weekday))).sort(),
     intervalWeeks,
@@ -61,9 +64,9 @@ function omitRescheduledOccurrences(occurrences: readonly Occurrence[]): Occurre
   );
 }
 
-function hasDayGap(occurrences: readonly Occurrence[], dayCount: number): boolean {
+function hasWeekGap(occurrences: readonly Occurrence[], weekCount: number): boolean {
   const dates = new Set(occurrences.map(({ date }) => date));
-  return occurrences.some(({ date }) => dates.has(addDays(date, dayCount)));
+  return occurrences.some(({ date }) => dates.has(addDays(date, weekCount * DAYS_PER_WEEK)));
 }
 
 /** Returns the first start of `pattern` that is after its last session and not before `today`. */

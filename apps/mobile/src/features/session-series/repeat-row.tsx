@@ -1,10 +1,11 @@
-import { formatCount, formatWeekday, getWeekday, listWeekdays, type LocalDate, type RepeatRule } from '@tutor/domain';
+import { formatCount, getWeekday, type LocalDate, type RepeatRule } from '@tutor/domain';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactElement } from 'react';
 import { Banner, Button, ChoiceChip, Row, Section, Sheet, ValueRow } from '../../ui';
 import { useDisplay } from '../../workspace';
+import { WeekdayPicker } from '../availability/weekday-picker';
 import type { SeriesDraft } from './series-draft';
 import { DEFAULT_SERIES_END, SeriesEndFields } from './series-end-fields';
 import { formatSeriesDates } from './series-text';
@@ -24,13 +25,8 @@ export function RepeatRow(props: RepeatRowProps): ReactElement {
 }
 
 function RepeatSheet({ startDate, draft, onChange, onClose }: RepeatRowProps & { onClose: () => void }): ReactElement {
-  const { today, firstWeekday } = useDisplay();
+  const { today } = useDisplay();
   const rule = draft?.rule ?? { intervalWeeks: 1, weekdays: [getWeekday(startDate)], end: DEFAULT_SERIES_END };
-
-  function toggleWeekday(weekday: number): void {
-    const otherWeekdays = rule.weekdays.filter((other) => other !== weekday);
-    onChange({ ...rule, weekdays: rule.weekdays.includes(weekday) ? otherWeekdays : [...otherWeekdays, weekday] });
-  }
 
   const footer = (
     <>
@@ -55,19 +51,7 @@ function RepeatSheet({ startDate, draft, onChange, onClose }: RepeatRowProps & {
       </Row>
       {draft && (
         <Section title="On">
-          <Row wrap gap="xxs">
-            {listWeekdays(firstWeekday).map((weekday) => (
-              <ChoiceChip
-                key={weekday}
-                grow
-                multiple
-                label={formatWeekday(weekday).slice(0, 2)}
-                accessibilityLabel={formatWeekday(weekday)}
-                selected={rule.weekdays.includes(weekday)}
-                onPress={() => toggleWeekday(weekday)}
-              />
-            ))}
-          </Row>
+          <WeekdayPicker selectedWeekdays={rule.weekdays} onChange={(weekdays) => onChange({ ...rule, weekdays })} />
         </Section>
       )}
       {draft && <SeriesEndFields draft={draft} onChange={(end) => onChange({ ...rule, end })} />}

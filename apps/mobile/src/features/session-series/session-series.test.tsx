@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createExceptionRange } from '../../../../server/test/availability-factories';
 import { createPackage, createSession, createStudent } from '../../../../server/test/factories';
@@ -51,6 +52,26 @@ describe('booking', () => {
     await pressButton('Save 3 sessions');
 
     await waitFor(async () => expect(await fetchStarts(phone)).toEqual(['01-12T10:00', '01-14T10:00', '01-26T10:00']));
+  });
+
+  test('a new date moves the series to that weekday', async () => {
+    const phone = await app.createPhone();
+    await enterThreeTuesdays(phone);
+
+    await pickDateOrTime('Date', '2027-01-13');
+    await pressButton('Save 2 sessions');
+
+    await waitFor(async () => expect(await fetchStarts(phone)).toEqual(['01-13T10:00', '01-20T10:00']));
+  });
+
+  test('a Monday evening series in Los Angeles is shown on Monday, though it is Tuesday in UTC', async () => {
+    const phone = await app.createPhone({ timezone: 'America/Los_Angeles' });
+    const occurrence = { id: randomUUID(), startsAt: '2027-01-12T01:00:00Z' };
+    await createSeries(phone.client, { occurrences: [occurrence] });
+
+    await phone.launchApp(`/sessions/${occurrence.id}`);
+
+    expect(await screen.findByText('Every Monday until Jan 11')).toBeOnTheScreen();
   });
 
   test('refuses an end date that gives more than 104 sessions', async () => {
@@ -114,6 +135,13 @@ describe('changing the second of three sessions', () => {
     return phone;
   }
 
+  async function saveNewStart(time, scopeLabel) {
+    await pressButton('Edit session');
+    await pickDateOrTime('Start', time);
+    await pressButton('Save session');
+    await pressButton(new RegExp(scopeLabel));
+  }
+
   async function cancelFollowingSessions() {
     await pressButton('Cancel session');
     await pressControl('tab', 'This and following');
@@ -126,13 +154,27 @@ describe('changing the second of three sessions', () => {
     ['This and following', ['01-12T10:00', '01-19T15:00', '01-26T15:00']],
   ])('a new time for "%s" gives %j', async (scopeLabel, expectedStarts) => {
     const phone = await openSecondSession();
-    await pressButton('Edit session');
-    await pickDateOrTime('Start', '15:00');
-    await pressButton('Save session');
 
-    await pressButton(new RegExp(scopeLabel));
+    await saveNewStart('15:00', scopeLabel);
 
     await waitFor(async () => expect(await fetchStarts(phone)).toEqual(expectedStarts));
+  });
+
+  test('correcting a rejected edit of the following sessions applies to them again', async () => {
+    const phone = await openSecondSession();
+    await phone.setConnected(false);
+    await saveNewStart('15:00', 'This and following');
+    await createSession(phone.client, { startsAt: '2027-01-26T15:00:00Z' });
+    await phone.setConnected(true);
+    await pressButton(/1 change didn't sync/);
+
+    await pressButton('Edit');
+    await pickDateOrTime('Start', '16:00');
+    await pressButton('Save session');
+
+    await waitFor(async () =>
+      expect(await fetchStarts(phone)).toEqual(['01-12T10:00', '01-19T16:00', '01-26T15:00', '01-26T16:00']),
+    );
   });
 
   test('cancelling this and following keeps the first session', async () => {

@@ -57,12 +57,13 @@ export function useSessionForm({ date, ...presetValues }: SessionPreset): Sessio
     writeValues(completeValues({ ...chosenValues.current, studentId, packageId: undefined }));
   }
 
-  /** A series that repeats on one weekday follows its date to the new weekday. */
+  /** A series that repeats only on the weekday of its start follows the start to a new weekday. */
   function selectStart(startsAt: domain.Instant): void {
     const { repeat } = values;
-    const nextDate = domain.getLocalDate(startsAt, timeZone);
-    const followsDate = repeat?.weekdays.length === 1 && nextDate !== domain.getLocalDate(values.startsAt, timeZone);
-    setValues({ startsAt, repeat: followsDate ? { ...repeat, weekdays: [domain.getWeekday(nextDate)] } : repeat });
+    const getLocalWeekday = (instant: domain.Instant): number =>
+      domain.getWeekday(domain.getLocalDate(instant, timeZone));
+    const followsStart = repeat?.weekdays.length === 1 && repeat.weekdays[0] === getLocalWeekday(values.startsAt);
+    setValues({ startsAt, repeat: followsStart ? { ...repeat, weekdays: [getLocalWeekday(startsAt)] } : repeat });
   }
 
   return { form, values, setValues, selectStudent, selectStart };
