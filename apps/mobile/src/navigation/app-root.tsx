@@ -4,7 +4,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
-import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -26,7 +26,6 @@ type AppRootProps = {
 };
 
 export function AppRoot({ adapters, routeContext, initialPath }: AppRootProps): ReactElement | null {
-  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   const [areFontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold });
   const accountManager = useRunningAccountManager(adapters);
   const isRestoring = useStore(accountManager.authStore, (state) => state.isRestoring);
@@ -37,14 +36,19 @@ export function AppRoot({ adapters, routeContext, initialPath }: AppRootProps): 
       <AdaptersContext value={adapters}>
         <AccountManagerContext value={accountManager}>
           <KeyboardProvider>
-            <PaperProvider theme={theme}>
+            <SystemThemeProvider>
               <ExpoRoot context={routeContext} location={initialPath} />
-            </PaperProvider>
+            </SystemThemeProvider>
           </KeyboardProvider>
         </AccountManagerContext>
       </AdaptersContext>
     </GestureHandlerRootView>
   );
+}
+
+/** Holds the theme outside `AppRoot`, because rendering `ExpoRoot` again remounts every screen. */
+function SystemThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  return <PaperProvider theme={useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME}>{children}</PaperProvider>;
 }
 
 /** Restores the account, and checks it with the server at launch, on reconnecting and in the foreground. */
