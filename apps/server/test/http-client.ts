@@ -39,3 +39,5 @@ export function createHttpClient<Account extends Tokens>(baseUrl: string, accoun
     },
   };
 }
+
+export type TestClient = ReturnType<typeof createHttpClient>;

@@ -14,6 +14,7 @@ export function createServerControls(server) {
     createAccount: (fields) => createAccount(services, fields),
     createNotification: (professionalId, content) =>
       runWriteTransaction(services, { professionalId }, (transaction) => createNotification(transaction, content)),
+    getDatabaseUrl: () => server.config.databaseUrl,
     listSentEmails: () => server.mailer.sentEmails,
     runJob: (name, payload) => JOBS.find((job) => job.name === name).run(services, payload),
     runSql: async (text) => (await sql.raw(text).execute(services.database)).rows,

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { addMinutes } from '@tutor/domain';
+import type { Services } from '../../src/services';
 import { createPackage, createStudent, postOrThrow } from '../factories';
-import { createReadyVideo } from '../fixtures/video-fixtures';
+import { createVideo, fetchSignedUrl, LANDSCAPE_CLIP, readFixture, sendBytes } from '../fixtures/video-fixtures';
+import type { TestClient } from '../http-client';
 
 /** Creates one row of each kind, with its sessions on `date`, and returns their ids. */
-export async function createSampleRows({ database }, client, date = '2027-01-20') {
-  const createRow = async (path, buildBody) => {
+export async function createSampleRows({ database }: Services, client: TestClient, date = '2027-01-20') {
+  const createRow = async (path: string, buildBody: (id: string) => object) => {
     const id = randomUUID();
     await postOrThrow(client, path, buildBody(id));
     return id;
@@ -13,7 +15,8 @@ export async function createSampleRows({ database }, client, date = '2027-01-20'
   const startsAt = `${date}T01:00:00.000Z`;
   const { id: studentId } = await createStudent(client);
   const { id: packageId } = await createPackage(client, { studentId });
-  const { id: videoId } = await createReadyVideo(client, { studentId });
+  const { id: videoId } = await createVideo(client, { studentId });
+  await sendBytes(await fetchSignedUrl(client, { id: videoId }, 'upload'), readFixture(LANDSCAPE_CLIP));
   const seriesId = randomUUID();
   const details = { seriesId, studentId, packageId, durationMin: 60, type: 'Private lesson' };
   const sessionId = await createRow('/v1/session-series', (id) => ({ ...details, occurrences: [{ id, startsAt }] }));
@@ -26,7 +29,7 @@ export async function createSampleRows({ database }, client, date = '2027-01-20'
     seriesId,
     sessionId,
     notificationId: (
-      await database.selectFrom('notifications').select('id').where('targetId', '=', videoId).executeTakeFirst()
+      await database.selectFrom('notifications').select('id').where('targetId', '=', videoId).executeTakeFirstOrThrow()
     ).id,
     turnId: turnResponse.body.userTurn.id,
     uploadingVideoId: await createRow('/v1/videos', (id) => ({
