@@ -20,6 +20,7 @@ export * from './overlay-context';
 export * from './permission-denied-state';
 export * from './screen';
 export * from './screen-header';
+export * from './screen-intro';
 export * from './search-field';
 export * from './search-sheet';
 export * from './section';

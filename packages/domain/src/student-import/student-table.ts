@@ -50,17 +50,21 @@ export function listDataRecords({ records, header, hasHeader }: StudentTable): C
 
 /** Chooses the delimiter together with the header, because a title above the header can contain another delimiter. */
 function findHeader(lines: readonly string[], delimiters: readonly string[]): HeaderCandidate {
-  const firstContentIndex = lines.findIndex((line) => /[^\s,;|"]/.test(line));
-  const firstLines = lines.slice(0, firstContentIndex + HEADER_SEARCH_LINE_COUNT);
+  const firstContentIndex = Math.max(0, lines.findIndex(hasContent));
+  const firstLines = lines.slice(firstContentIndex, firstContentIndex + HEADER_SEARCH_LINE_COUNT);
   const candidates = delimiters.flatMap((delimiter) =>
-    readCsvRecords(firstLines, delimiter).records.map((header) => ({
+    readCsvRecords(firstLines, delimiter).records.map(({ lineNumber, cells }) => ({
       delimiter,
-      header,
-      mapping: detectColumnMapping(header.cells),
+      header: { lineNumber: firstContentIndex + lineNumber, cells },
+      mapping: detectColumnMapping(cells),
     })),
   );
   const emptyCandidate: HeaderCandidate = { delimiter: ',', header: { lineNumber: 1, cells: [] }, mapping: [] };
   return candidates.reduce((best, candidate) => (isBetterHeader(candidate, best) ? candidate : best), emptyCandidate);
+}
+
+function hasContent(line: string): boolean {
+  return /[^\s,;|"]/.test(line);
 }
 
 function isBetterHeader(candidate: HeaderCandidate, best: HeaderCandidate): boolean {

@@ -2,7 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import type { FilePicker } from './transfer-adapters';
 
-// Android providers report a CSV file under several types. Workbooks are selectable so the app can say how to convert them.
+// Android providers report a CSV file under several types.
+// Workbooks are selectable so the app can say how to convert them.
 const SPREADSHEET_MIME_TYPES = [
   'text/*',
   'application/csv',

@@ -21,7 +21,7 @@ export function CalendarFeedScreen(): ReactElement {
 function UnloadedFeedState({ feed }: { feed: CalendarFeed }): ReactElement {
   const isOnline = useIsOnline();
   if (!isOnline) {
-    const message = 'Connect to see or change your calendar link.';
+    const message = 'Connect to see your calendar link.';
     return <EmptyState icon={CloudOff} tone="neutral" title="You're offline" message={message} />;
   }
   if (!feed.loadError) return <Skeleton rowCount={3} />;

@@ -65,7 +65,7 @@ export function EnabledFeedScreen({ feed, url }: { feed: CalendarFeed; url: stri
       header={<ScreenHeader title="Calendar feed" />}
       footer={<Button label="Subscribe" icon={CalendarPlus} disabled={!isOnline} onPress={openSubscription} />}
     >
-      <SyncBanner offlineMessage="Connect to subscribe or change the link." />
+      <SyncBanner offlineMessage="Connect to make changes." />
       <FeedLinkCard url={url} />
       <Section title="Add it to your calendar">
         <RowGroup>

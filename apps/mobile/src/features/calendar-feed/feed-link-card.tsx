@@ -1,8 +1,21 @@
 import Copy from 'lucide-react-native/icons/copy';
+import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useAdapters } from '../../adapters/adapters-context';
-import { Button, Card, Column, Row, StatusChip, Text, useOverlays } from '../../ui';
+import {
+  Button,
+  Card,
+  Column,
+  createThemedStyles,
+  Icon,
+  RADII,
+  Row,
+  SPACING,
+  StatusChip,
+  Text,
+  useOverlays,
+} from '../../ui';
 
 export function useCopyLink(url: string): () => Promise<void> {
   const { device } = useAdapters();
@@ -15,10 +28,11 @@ export function useCopyLink(url: string): () => Promise<void> {
 
 export function FeedLinkCard({ url }: { url: string }): ReactElement {
   const { device } = useAdapters();
+  const styles = useStyles();
   const { runAction } = useOverlays();
   const copyLink = useCopyLink(url);
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row>
         <Column grow>
           <Text role="heading" variant="rowTitle">
@@ -27,9 +41,12 @@ export function FeedLinkCard({ url }: { url: string }): ReactElement {
         </Column>
         <StatusChip label="On" tone="primary" />
       </Row>
-      <Text numberOfLines={1} ellipsizeMode="middle">
-        {url}
-      </Text>
+      <Row style={styles.link}>
+        <Icon icon={Lock} size={16} />
+        <Text variant="secondary" numberOfLines={1} style={styles.linkText}>
+          {url}
+        </Text>
+      </Row>
       <Text variant="secondary" color="onSurfaceVariant">
         Anyone with it can see student names, session types, times and locations.
       </Text>
@@ -47,3 +64,15 @@ export function FeedLinkCard({ url }: { url: string }): ReactElement {
     </Card>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: SPACING.md },
+  link: {
+    padding: SPACING.md,
+    borderRadius: RADII.chip,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.background,
+  },
+  linkText: { flex: 1 },
+}));

@@ -17,14 +17,13 @@ import {
   RowGroup,
   Screen,
   ScreenHeader,
+  ScreenIntro,
   Section,
-  Text,
   ValueRow,
   type IconSource,
 } from '../../ui';
 import { useIsOnline, useReplica } from '../../workspace';
 import { SyncBanner } from '../sync-status/sync-banner';
-import { ScreenIntro } from './screen-intro';
 import { useDataExport, type ExportPhase } from './use-data-export';
 
 const SPREADSHEETS: readonly { table: TableName; label: string; icon: IconSource }[] = [
@@ -58,7 +57,7 @@ export function DataExportScreen(): ReactElement {
               icon={CircleAlert}
               tone="error"
               title="The export didn't finish."
-              message="Check your connection and free storage, then try again."
+              message="Check your signal and storage, then retry in a minute."
             />
           )}
           <Button
@@ -75,9 +74,9 @@ export function DataExportScreen(): ReactElement {
       <ScreenIntro
         icon={FolderArchive}
         title="Your data in one file"
-        message="A ZIP file to keep, or to open at tax time in Excel, Numbers or Google Sheets."
+        message="A ZIP file for your archive or for tax time. It includes your private records."
       />
-      <Section title="Spreadsheets">
+      <Section title="Spreadsheets for Excel, Numbers or Sheets">
         <RowGroup>
           {SPREADSHEETS.map(({ table, label, icon }) => (
             <ValueRow key={table} icon={icon} label={label} value={replica.countRows(table).toLocaleString('en-US')} />
@@ -88,12 +87,9 @@ export function DataExportScreen(): ReactElement {
         <ListRow
           icon={FileBraces}
           title="Everything as JSON"
-          subtitle="Also your profile, hours, video notes and assistant chat"
+          subtitle="All but video files. Save each of those from its review screen."
         />
       </RowGroup>
-      <Text variant="secondary" color="onSurfaceVariant" align="center">
-        Private records are included. To save a video, share it from its review screen.
-      </Text>
     </Screen>
   );
 }

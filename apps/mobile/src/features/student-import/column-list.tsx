@@ -1,27 +1,12 @@
-import { assignColumn, IMPORT_FIELDS, type ImportField, type StudentTable } from '@tutor/domain';
+import { assignColumn, type ImportField, type StudentTable } from '@tutor/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
-import {
-  CardList,
-  ChoiceChip,
-  Column,
-  Icon,
-  Row,
-  RowContainer,
-  RowGroup,
-  Sheet,
-  StatusChip,
-  SwitchRow,
-  Text,
-} from '../../ui';
-import { FIELD_LABELS } from './import-messages';
+import { CardList, Column, Icon, RowContainer, RowGroup, StatusChip, SwitchRow, Text } from '../../ui';
+import { FieldSheet } from './field-sheet';
+import { getFieldLabel } from './import-messages';
 import type { FileColumn, ImportPreview } from './import-preview';
 
 type ColumnListProps = { preview: ImportPreview; header: ReactElement; onChange: (table: StudentTable) => void };
-
-function getFieldLabel(field: ImportField | null): string {
-  return field ? FIELD_LABELS[field] : 'Not imported';
-}
 
 export function ColumnList({ preview: { table, columns }, header, onChange }: ColumnListProps): ReactElement {
   const [editedColumn, setEditedColumn] = useState<FileColumn | null>(null);
@@ -52,21 +37,11 @@ export function ColumnList({ preview: { table, columns }, header, onChange }: Co
         }
       />
       {editedColumn && (
-        <Sheet title={`Import “${editedColumn.title}” as`} onClose={() => setEditedColumn(null)}>
-          <Text color="onSurfaceVariant" numberOfLines={2}>
-            First value: {editedColumn.sampleValue}
-          </Text>
-          <Row wrap role="radiogroup">
-            {[...IMPORT_FIELDS, null].map((field) => (
-              <ChoiceChip
-                key={String(field)}
-                label={getFieldLabel(field)}
-                selected={field === editedColumn.field}
-                onPress={() => selectField(editedColumn, field)}
-              />
-            ))}
-          </Row>
-        </Sheet>
+        <FieldSheet
+          column={editedColumn}
+          onSelect={(field) => selectField(editedColumn, field)}
+          onClose={() => setEditedColumn(null)}
+        />
       )}
     </>
   );

@@ -3,8 +3,7 @@ import Contact from 'lucide-react-native/icons/contact';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { ListRow, RowGroup, Section } from '../../ui';
-import { ScreenIntro } from '../data-export/screen-intro';
+import { ListRow, RowGroup, ScreenIntro, Section } from '../../ui';
 import { MAX_ROWS_TEXT, MAX_SIZE_TEXT } from './import-messages';
 
 export function ImportGuide(): ReactElement {

@@ -3,7 +3,7 @@ import { LIMITS, type ImportField, type ImportFileError, type ImportRowError } f
 export const MAX_SIZE_TEXT = `${LIMITS.maxImportSizeBytes / 1_000_000}\u00a0MB`;
 export const MAX_ROWS_TEXT = `${LIMITS.maxImportRowCount.toLocaleString('en-US')} rows`;
 
-export const FIELD_LABELS: Record<ImportField, string> = {
+const FIELD_LABELS: Record<ImportField, string> = {
   name: 'Name',
   firstName: 'First name',
   middleName: 'Middle name',
@@ -20,6 +20,10 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   guardianEmail: "Parent's email",
   guardianPhone: "Parent's phone",
 };
+
+export function getFieldLabel(field: ImportField | null): string {
+  return field ? FIELD_LABELS[field] : 'Not imported';
+}
 
 export function describeFileError(error: ImportFileError, fileName: string): { title: string; message: string } {
   switch (error.cause) {

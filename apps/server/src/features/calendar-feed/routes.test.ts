@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import ICAL from 'ical.js';
 import { createSession, createStudent, postOrThrow } from '../../../test/factories';
+import { createRecord } from '../../../test/record-factories';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import { createLogger } from '../../logger';
 import { setAccountStatus } from '../professionals/commands';
@@ -131,14 +131,18 @@ describe('the calendar', () => {
     const { client, url } = await createSubscription();
     const student = await createStudent(client, { notes: 'secret', goals: 'secret', email: 'secret@example.com' });
     const { id: sessionId } = await createSession(client, { studentId: student.id });
-    await postOrThrow(client, '/v1/session-records', {
-      id: randomUUID(),
-      sessionId,
-      summary: 'secret',
-      private: false,
-    });
+    await createRecord(client, { sessionId, summary: 'secret' });
 
     expect(await (await fetch(url)).text()).not.toContain('secret');
+  });
+
+  test('folds a long location into lines of at most 75 bytes', async () => {
+    const { client, url } = await createSubscription();
+    await createSession(client, { location: 'é'.repeat(60) });
+
+    const lines = (await (await fetch(url)).text()).split('\r\n');
+
+    expect(Math.max(...lines.map((line) => Buffer.byteLength(line)))).toBeLessThanOrEqual(75);
   });
 
   test('keeps iCalendar syntax in a name and a location as text', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { parseStudentCsv } from '@tutor/domain';
 import { unzipSync } from 'fflate';
 import { createPackage, createSession, createStudent, fetchRows, postOrThrow } from '../../../test/factories';
+import { createMessage, createRecord } from '../../../test/record-factories';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 
 const server = setUpTestServer();
@@ -72,7 +73,7 @@ test.each([
 test('includes a private record', async () => {
   const client = await server.createClient();
   const { id: sessionId } = await createSession(client);
-  await postOrThrow(client, '/v1/session-records', { id: randomUUID(), sessionId, summary: 'Tired', private: true });
+  await createRecord(client, { sessionId, summary: 'Tired', private: true });
 
   expect(await downloadFirstRow(client, 'records.csv')).toBe(
     '2027-01-12 10:00,Mia Torres,Tired,,,Yes,2027-01-12 08:00',
@@ -82,7 +83,7 @@ test('includes a private record', async () => {
 test('includes a message', async () => {
   const client = await server.createClient();
   const { id: studentId } = await createStudent(client);
-  await postOrThrow(client, '/v1/messages', { id: randomUUID(), studentId, kind: 'plan', body: 'Serves; volleys' });
+  await createMessage(client, { studentId, kind: 'plan', body: 'Serves; volleys' });
 
   expect(await downloadFirstRow(client, 'messages.csv')).toBe('2027-01-12 08:00,Mia Torres,Plan,"Serves; volleys"');
 });

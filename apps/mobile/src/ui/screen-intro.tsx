@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { Column, IconBadge, Text, type IconSource } from '../../ui';
+import { IconBadge, type IconSource } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
 
 type ScreenIntroProps = { icon: IconSource; title: string; message: string };
 
