@@ -6,6 +6,11 @@ function describeColumns(minutePairs) {
   return assignOverlapColumns(ranges).map(({ columnIndex, columnCount }) => `${columnIndex + 1} of ${columnCount}`);
 }
 
+function isCollision(left, right) {
+  const isOverlap = left !== right && left.startMinute < right.endMinute && right.startMinute < left.endMinute;
+  return isOverlap && (left.columnIndex === right.columnIndex || left.columnCount !== right.columnCount);
+}
+
 const NINE_TO_TEN = [540, 600];
 const TEN_TO_ELEVEN = [600, 660];
 const HALF_PAST_NINE_TO_HALF_PAST_TEN = [570, 630];
@@ -31,11 +36,6 @@ test('overlapping ranges always have different columns of the same width', () =>
   const rangeArbitrary = fc
     .tuple(fc.integer({ min: 0, max: 1200 }), fc.integer({ min: 15, max: 240 }))
     .map(([startMinute, durationMin]) => ({ startMinute, endMinute: startMinute + durationMin }));
-  const isCollision = (left, right) =>
-    left !== right &&
-    left.startMinute < right.endMinute &&
-    right.startMinute < left.endMinute &&
-    (left.columnIndex === right.columnIndex || left.columnCount !== right.columnCount);
 
   fc.assert(
     fc.property(fc.array(rangeArbitrary, { maxLength: 20 }), (ranges) => {

@@ -4,8 +4,8 @@ import { FloatingButton, Screen } from '../../ui';
 import { useDisplay } from '../../workspace';
 import { DayView } from './day-view';
 import { openSessionEditor } from './open-session-editor';
-import { PagingControls } from './paging-controls';
 import { ScheduleHeader } from './schedule-header';
+import { TodayButton } from './today-button';
 import { useScheduleNavigation } from './use-schedule-navigation';
 import { useScheduleWeek } from './use-schedule-week';
 import { WeekView } from './week-view';
@@ -15,6 +15,7 @@ export function ScheduleScreen(): ReactElement {
   const navigation = useScheduleNavigation();
   const { mode, selectedDate, weekStartDate } = navigation;
   const days = useScheduleWeek(weekStartDate);
+  const isTodayVisible = mode === 'day' ? selectedDate === today : days.some(({ date }) => date === today);
   const heading =
     mode === 'day'
       ? { title: formatDayName(selectedDate, today), caption: formatDayCaption(selectedDate, today) }
@@ -23,7 +24,7 @@ export function ScheduleScreen(): ReactElement {
   return (
     <Screen scrollable={false} header={<ScheduleHeader {...heading} navigation={navigation} />}>
       {mode === 'day' ? <DayView navigation={navigation} /> : <WeekView navigation={navigation} days={days} />}
-      <PagingControls navigation={navigation} />
+      {!isTodayVisible && <TodayButton onPress={() => navigation.selectDate(today)} />}
       <FloatingButton label="New session" onPress={() => openSessionEditor({ date: selectedDate })} />
     </Screen>
   );

@@ -91,16 +91,18 @@ export function SessionCard({ session, timeText, isHighlighted, onComplete }: Se
 /** The type and the location, or the reason for a cancellation. */
 function SessionDetails({ session: { type, location, cancelReason } }: { session: Session }): ReactElement {
   const styles = useStyles();
+  const shownLocation = cancelReason === null ? location : null;
   return (
     <View style={styles.details}>
       <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1} style={styles.detail}>
         {cancelReason ?? type}
+        {shownLocation ? ' ·' : ''}
       </Text>
-      {location && !cancelReason ? (
+      {shownLocation ? (
         <Row gap="xs" style={styles.detail}>
-          <Icon icon={isOnlineLocation(location) ? Video : MapPin} size={13} />
+          <Icon icon={isOnlineLocation(shownLocation) ? Video : MapPin} size={13} />
           <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1} style={styles.detail}>
-            {formatLocation(location)}
+            {formatLocation(shownLocation)}
           </Text>
         </Row>
       ) : null}
@@ -115,7 +117,7 @@ const useStyles = createThemedStyles((colors) => ({
   summary: { gap: 10 },
   name: { flex: 1, minWidth: 0 },
   cancelledName: { textDecorationLine: 'line-through' },
-  details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
   detail: { flexShrink: 1, maxWidth: '100%' },
   nextSteps: {
     paddingHorizontal: 10,

@@ -53,10 +53,11 @@ test("the week starts on the device's first weekday", async () => {
   expect(await screen.findByText('Jan 10–16')).toBeOnTheScreen();
 });
 
-test('"Next week" shows the following week', async () => {
+test('the screen reader action "next" shows the following week', async () => {
   await openWeek(await app.createPhone());
+  const title = await screen.findByRole('button', { name: /^Go to date/ });
 
-  await pressButton('Next week');
+  await runUserAction(() => fireEvent(title, 'accessibilityAction', { nativeEvent: { actionName: 'next' } }));
 
   expect(await screen.findByText('Jan 18–24')).toBeOnTheScreen();
 });

@@ -58,6 +58,7 @@ export const scenes = [
       await phone.openPath('/?date=2027-01-13');
     },
   },
+  { name: 'week-time-off', prepare: (phone) => openWeek(phone, '/?date=2027-01-21') },
   { name: 'week-empty', prepare: (phone) => openWeek(phone, '/?date=2027-03-30') },
   {
     name: 'cancel-day',
