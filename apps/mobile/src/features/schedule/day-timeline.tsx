@@ -8,7 +8,8 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { SPACING, Text } from '../../ui';
-import { useDisplay, useNow } from '../../workspace';
+import { useDisplay, useNow, useReplica } from '../../workspace';
+import { findPreviousRecord } from '../session-records/selectors';
 import { useSessionCompletion } from '../sessions/use-session-completion';
 import { describeEntryTime, formatMinuteOfDay } from './descriptions';
 import { NowLine } from './now-line';
@@ -21,6 +22,7 @@ type DayTimelineProps = { day: ScheduleDay; onHighlightedLayout: (event: LayoutC
 export function DayTimeline({ day, onHighlightedLayout }: DayTimelineProps): ReactElement {
   const display = useDisplay();
   const now = useNow();
+  const replica = useReplica();
   const { completeSession, completionSheet } = useSessionCompletion();
   const isToday = day.date === display.today;
   const highlightedSession = isToday ? findCurrentOrNextSession(day.entries, now) : undefined;
@@ -39,8 +41,10 @@ export function DayTimeline({ day, onHighlightedLayout }: DayTimelineProps): Rea
       >
         <SessionCard
           session={session}
+          student={replica.getRow('students', session.studentId)}
           timeText={describeEntryTime(entry, display)}
           isHighlighted={isHighlighted}
+          nextSteps={isHighlighted ? findPreviousRecord(replica, session)?.record.nextSteps : null}
           onComplete={canComplete ? () => completeSession(session) : undefined}
         />
       </TimelineRow>

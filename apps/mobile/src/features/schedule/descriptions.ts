@@ -3,17 +3,18 @@ import {
   formatCount,
   formatLocalDate,
   formatTime,
+  type LocalDate,
   type ScheduleDay,
   type ScheduleEntry,
   type TimeFormat,
 } from '@tutor/domain';
 
 /** "Tuesday, January 12". */
-export function formatSpokenDate(date: string): string {
+export function formatSpokenDate(date: LocalDate): string {
   return formatLocalDate(date, 'dddd, MMMM D');
 }
 
-export function describeDay({ date, sessionCount }: ScheduleDay): string {
+export function describeDay({ date, sessionCount }: Pick<ScheduleDay, 'date' | 'sessionCount'>): string {
   return `${formatSpokenDate(date)}, ${formatCount(sessionCount, 'session')}`;
 }
 

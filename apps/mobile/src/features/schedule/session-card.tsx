@@ -1,32 +1,31 @@
-import { formatLocation, isOnlineLocation, type Session } from '@tutor/domain';
+import { formatLocation, isOnlineLocation, type Session, type Student } from '@tutor/domain';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Video from 'lucide-react-native/icons/video';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar, Button, Card, Column, createThemedStyles, Icon, RADII, Row, SPACING, Text, Touchable } from '../../ui';
-import { useReplica } from '../../workspace';
-import { findPreviousRecord } from '../session-records/selectors';
 import { SESSION_STATUS_CHIPS, SessionStatusChip } from '../sessions/session-status-chip';
 import { SyncMark } from '../sync-status/sync-mark';
 
 type SessionCardProps = {
   session: Session;
+  student: Student;
   /** For the accessible name. The visible time is outside the card. */
   timeText: string;
   /** True for the session that is in progress or next. */
   isHighlighted: boolean;
+  /** From the student's previous record. */
+  nextSteps?: string | null;
   /** Adds a "Mark completed" button. */
   onComplete?: () => void;
 };
 
-export function SessionCard({ session, timeText, isHighlighted, onComplete }: SessionCardProps): ReactElement {
+export const SessionCard = memo(function SessionCard(props: SessionCardProps) {
+  const { session, student, timeText, isHighlighted, nextSteps, onComplete } = props;
   const styles = useStyles();
-  const replica = useReplica();
   const { id, status, type, location } = session;
-  const student = replica.getRow('students', session.studentId);
-  const nextSteps = isHighlighted ? findPreviousRecord(replica, session)?.record.nextSteps : null;
   const isCancelled = status === 'cancelled';
   const labelParts = [
     student.name,
@@ -86,7 +85,7 @@ export function SessionCard({ session, timeText, isHighlighted, onComplete }: Se
       )}
     </Card>
   );
-}
+});
 
 /** The type and the location, or the reason for a cancellation. */
 function SessionDetails({ session: { type, location, cancelReason } }: { session: Session }): ReactElement {

@@ -1,6 +1,6 @@
 import type { ColumnPosition, ScheduleEntry } from '@tutor/domain';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import {
   COMPACT_MAX_FONT_SCALE,
@@ -19,10 +19,10 @@ import { getRangePosition } from './week-grid-metrics';
 const LINE_HEIGHT = TEXT_STYLES.caption.lineHeight;
 const TEXT_PROPS = { numberOfLines: 1, ellipsizeMode: 'clip', maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE } as const;
 
-type WeekBlockProps = { entry: ScheduleEntry & ColumnPosition; studentName: string; spokenDate: string };
+type WeekBlockProps = ScheduleEntry & ColumnPosition & { studentName: string; spokenDate: string };
 
 /** A week mounts dozens of blocks during a swipe, so a block uses plain views in place of the kit's components. */
-export function WeekBlock({ entry, studentName, spokenDate }: WeekBlockProps): ReactElement {
+export const WeekBlock = memo(function WeekBlock({ studentName, spokenDate, ...entry }: WeekBlockProps) {
   const display = useDisplay();
   const { session, columnIndex, columnCount } = entry;
   const { text: color, fill } = getStudentColors(useAppTheme(), session.studentId);
@@ -59,7 +59,7 @@ export function WeekBlock({ entry, studentName, spokenDate }: WeekBlockProps): R
       </View>
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   position: { position: 'absolute', paddingHorizontal: 1, paddingTop: 1 },

@@ -56,7 +56,7 @@ function DayColumn({ day: { date, entries }, replica }: { day: ScheduleDay; repl
       {positionedEntries.map((entry) => (
         <WeekBlock
           key={entry.session.id}
-          entry={entry}
+          {...entry}
           studentName={replica.getRow('students', entry.session.studentId).name}
           spokenDate={spokenDate}
         />

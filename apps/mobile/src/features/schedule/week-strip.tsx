@@ -1,5 +1,5 @@
-import { formatLocalDate, type LocalDate, type ScheduleDay } from '@tutor/domain';
-import { memo, type ReactElement } from 'react';
+import { formatLocalDate, type LocalDate } from '@tutor/domain';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { COMPACT_MAX_FONT_SCALE, createThemedStyles, RADII, SPACING, Text, Touchable } from '../../ui';
 import { useDisplay } from '../../workspace';
@@ -21,23 +21,33 @@ export const WeekStrip = memo(function WeekStrip({ weekStartDate, selectedDate, 
   const days = useScheduleWeek(weekStartDate);
   return (
     <View style={styles.strip}>
-      {days.map((day) => (
-        <StripDay key={day.date} day={day} isSelected={day.date === selectedDate} onSelectDate={onSelectDate} />
+      {days.map(({ date, sessionCount }) => (
+        <StripDay
+          key={date}
+          date={date}
+          sessionCount={sessionCount}
+          isSelected={date === selectedDate}
+          onSelectDate={onSelectDate}
+        />
       ))}
     </View>
   );
 });
 
-type StripDayProps = Pick<WeekStripProps, 'onSelectDate'> & { day: ScheduleDay; isSelected: boolean };
+type StripDayProps = Pick<WeekStripProps, 'onSelectDate'> & {
+  date: LocalDate;
+  sessionCount: number;
+  isSelected: boolean;
+};
 
-function StripDay({ day, isSelected, onSelectDate }: StripDayProps): ReactElement {
+const StripDay = memo(function StripDay({ date, sessionCount, isSelected, onSelectDate }: StripDayProps) {
   const styles = useStyles();
-  const numberColor = day.date === useDisplay().today ? 'primary' : 'onSurface';
+  const numberColor = date === useDisplay().today ? 'primary' : 'onSurface';
   return (
     <Touchable
-      aria-label={describeDay(day)}
+      aria-label={describeDay({ date, sessionCount })}
       aria-selected={isSelected}
-      onPress={() => onSelectDate(day.date)}
+      onPress={() => onSelectDate(date)}
       style={[styles.day, isSelected && styles.selectedDay]}
     >
       <Text
@@ -45,14 +55,14 @@ function StripDay({ day, isSelected, onSelectDate }: StripDayProps): ReactElemen
         color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
-        {formatLocalDate(day.date, 'dd').charAt(0)}
+        {formatLocalDate(date, 'dd').charAt(0)}
       </Text>
       <Text
         variant="heading"
         color={isSelected ? 'onPrimary' : numberColor}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
-        {formatLocalDate(day.date, 'D')}
+        {formatLocalDate(date, 'D')}
       </Text>
       <View style={styles.dots}>
         {Array.from({ length: Math.min(day.sessionCount, MAX_DOT_COUNT) }, (_, index) => (
@@ -61,7 +71,7 @@ function StripDay({ day, isSelected, onSelectDate }: StripDayProps): ReactElemen
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   strip: { height: WEEK_STRIP_HEIGHT, flexDirection: 'row', gap: SPACING.xxs, paddingHorizontal: SPACING.lg },
