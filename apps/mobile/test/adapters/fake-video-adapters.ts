@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { LANDSCAPE_CLIP, readFixture } from '../../../server/test/fixtures/video-fixtures';
+import { LANDSCAPE_CLIP, LANDSCAPE_THUMBNAIL, readFixture } from '../../../server/test/fixtures/video-fixtures';
 
 /** A temporary file's URI is this prefix and the name of a fixture. */
 const TEMPORARY_URI_PREFIX = 'file:///cache/';
@@ -64,7 +64,7 @@ export function createFakeVideoAdapters() {
     },
     videoDecoder: {
       readDurationS: jest.fn().mockResolvedValue(30),
-      extractFrame: jest.fn().mockResolvedValue(`${TEMPORARY_URI_PREFIX}landscape-30s.jpg`),
+      extractFrame: jest.fn().mockResolvedValue(`${TEMPORARY_URI_PREFIX}${LANDSCAPE_THUMBNAIL}`),
     },
     videoFiles,
     videoPicker: { pickVideo: jest.fn(async () => buildPickedVideo()) },

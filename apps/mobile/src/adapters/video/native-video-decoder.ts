@@ -10,7 +10,10 @@ function loadSource(player: VideoPlayer, uri: string): Promise<number> {
   let timer: ReturnType<typeof setTimeout>;
   return new Promise<number>((resolve, reject) => {
     timer = setTimeout(() => reject(new Error(`The video did not load in ${LOAD_TIMEOUT_MS} ms`)), LOAD_TIMEOUT_MS);
-    player.addListener('sourceLoad', ({ duration }) => resolve(duration));
+    player.addListener('sourceLoad', ({ videoSource, duration }) => {
+      // iOS also reports the empty source that the player was created with.
+      if (videoSource) resolve(duration);
+    });
     player.addListener('statusChange', ({ status, error }) => {
       if (status === 'error') reject(new Error('The video failed to load', { cause: error }));
     });

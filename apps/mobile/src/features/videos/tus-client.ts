@@ -5,7 +5,8 @@ import { NetworkError } from '../../api/errors';
 const CHUNK_SIZE_BYTES = 2_000_000;
 /** The server keeps the part of a chunk that arrived before a timeout, so a slow connection still progresses. */
 const REQUEST_TIMEOUT_MS = 120_000;
-const UNAVAILABLE_STATUSES = [502, 503, 504];
+/** The upload is locked, the account is rate limited or the server is unavailable. */
+const TRANSIENT_STATUSES = [423, 429, 502, 503, 504];
 
 type FileUpload = {
   url: string;
@@ -44,8 +45,8 @@ async function sendTusRequest(network: Network, upload: FileUpload, request: Tus
 
   const message = `The ${request.method} request received status ${status} without Upload-Offset`;
   // A response without X-Request-Id comes from a proxy or a captive portal.
-  const isUnreachable = !headers.has('X-Request-Id') || UNAVAILABLE_STATUSES.includes(status);
-  throw isUnreachable ? new NetworkError(message) : new Error(message);
+  const isTransient = !headers.has('X-Request-Id') || TRANSIENT_STATUSES.includes(status);
+  throw isTransient ? new NetworkError(message) : new Error(message);
 }
 
 async function fetchResponse(network: Network, { url, signal }: FileUpload, request: TusRequest): Promise<Response> {

@@ -26,7 +26,7 @@ function summarizeLocalUpload({ failureReason }: Video, { uploadState }: LocalVi
     return { label: 'Not uploaded', tone: 'warning', message, action: 'retry' };
   }
   if (isOnline) return { label: 'Uploading', tone: 'info', action: 'cancel' };
-  return { label: 'Waiting', tone: 'neutral', message: "Saved on this phone. It uploads when you're back online." };
+  return { label: 'Waiting', tone: 'neutral', message: "Saved on this phone until you're back online." };
 }
 
 function summarizeRemoteUpload({ failureReason }: Video): UploadSummary {

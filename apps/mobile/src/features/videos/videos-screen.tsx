@@ -26,6 +26,8 @@ export function VideosScreen(): ReactElement {
   return (
     <Screen scrollable={false} header={<TabHeader title="Videos" actions={uploadButton} />}>
       <VideoList
+        // Recycled rows would keep their previous order in the accessibility tree.
+        key={order}
         videos={videos}
         sectionsBy={order}
         header={

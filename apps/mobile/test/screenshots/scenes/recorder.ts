@@ -66,13 +66,13 @@ export const scenes = [
     name: 'recorded-offline',
     async prepare(phone) {
       await phone.openPath('/videos');
-      await phone.page.waitForLoadState('networkidle');
+      await phone.page.waitForFunction(() => [...document.images].filter((image) => image.naturalWidth).length >= 4);
       await phone.setConnected(false);
       await phone.pressButton('Record');
       await recordClip(phone);
       await phone.pressButton('Save video');
       await phone.page.getByRole('dialog').getByRole('button', { name: 'Leo Schäfer' }).click();
-      await phone.page.getByText('Saved on this phone.').waitFor();
+      await phone.page.getByText('Saved on this phone').waitFor();
     },
   },
 ];

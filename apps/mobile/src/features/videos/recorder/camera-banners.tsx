@@ -33,7 +33,7 @@ export function NoAudioBanner({ hasMicrophone }: { hasMicrophone: boolean }): Re
     <Banner
       icon={MicOff}
       title={title}
-      message="Allow the microphone in Settings to capture what you say."
+      message="Allow the microphone in Settings to add it."
       onPress={() => runAction(device.openSettings)}
     />
   );

@@ -1,0 +1,31 @@
+import { VisionCamera } from 'react-native-vision-camera';
+import { nativeCameraPermissions } from './native-camera-permissions';
+
+jest.mock('react-native-vision-camera', () => ({ VisionCamera: {} }));
+
+function setPromptAnswers(cameraPermissionStatus, microphonePermissionStatus) {
+  Object.assign(VisionCamera, {
+    cameraPermissionStatus,
+    microphonePermissionStatus,
+    requestCameraPermission: jest.fn().mockResolvedValue(cameraPermissionStatus === 'authorized'),
+    requestMicrophonePermission: jest.fn().mockResolvedValue(microphonePermissionStatus === 'authorized'),
+  });
+}
+
+test.each([
+  ['authorized', 'authorized', { hasCamera: true, hasMicrophone: true }],
+  ['authorized', 'denied', { hasCamera: true, hasMicrophone: false }],
+  ['restricted', 'not-determined', { hasCamera: false, hasMicrophone: false }],
+])('a camera that is %s and a microphone that is %s give %j', async (cameraStatus, microphoneStatus, expected) => {
+  setPromptAnswers(cameraStatus, microphoneStatus);
+
+  expect(await nativeCameraPermissions.requestAccess()).toEqual(expected);
+});
+
+test('does not ask for the microphone when the camera is denied', async () => {
+  setPromptAnswers('denied', 'not-determined');
+
+  await nativeCameraPermissions.requestAccess();
+
+  expect(VisionCamera.requestMicrophonePermission).not.toHaveBeenCalled();
+});
