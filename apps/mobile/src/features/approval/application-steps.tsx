@@ -3,24 +3,32 @@ import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { IconBadge, ListRow, RowGroup } from '../../ui';
+import { IconBadge, ListRow, RowGroup, type IconSource, type Tone } from '../../ui';
+import { MENU_ICON_SIZE } from '../more/menu-row';
 
 export function ApplicationSteps({ professional }: { professional: Professional }): ReactElement {
   const { email, bio, disciplines } = professional;
   const isProfileComplete = bio !== '' && disciplines.length > 0;
   return (
     <RowGroup>
-      <ListRow leading={<IconBadge icon={Check} />} title="Application sent" subtitle={email} />
+      <StepRow icon={Check} title="Application sent" subtitle={email} />
       {isProfileComplete ? (
-        <ListRow leading={<IconBadge icon={Check} />} title="Profile complete" subtitle={disciplines.join(' · ')} />
+        <StepRow icon={Check} title="Profile complete" subtitle={disciplines.join(' · ')} />
       ) : (
-        <ListRow
-          leading={<IconBadge icon={Pencil} tone="info" />}
+        <StepRow
+          icon={Pencil}
+          tone="info"
           title="Complete your profile"
           subtitle="Add what you teach and a short bio"
         />
       )}
-      <ListRow leading={<IconBadge icon={Hourglass} tone="neutral" />} title="Review by our team" subtitle="Pending" />
+      <StepRow icon={Hourglass} tone="neutral" title="Review by our team" subtitle="Pending" />
     </RowGroup>
   );
+}
+
+type StepRowProps = { icon: IconSource; tone?: Tone; title: string; subtitle: string };
+
+function StepRow({ icon, tone, ...textProps }: StepRowProps): ReactElement {
+  return <ListRow {...textProps} leading={<IconBadge icon={icon} tone={tone} size={MENU_ICON_SIZE} />} />;
 }

@@ -58,23 +58,22 @@ export function ApprovalGateScreen(): ReactElement | null {
       }
     >
       <ConnectionBanner message="This is your last known status." />
-      <Column justify="center" style={styles.introduction}>
+      <Column gap="lg" justify="center" style={styles.status}>
         <ScreenIntroduction align="center" {...INTRODUCTIONS[status]} />
+        {status === 'pending' && (
+          <>
+            <ApplicationSteps professional={professional} />
+            <PushPermissionBanner reason="We'll tell you when you're approved." />
+          </>
+        )}
+        {statusReason !== null && (
+          <Section title="Reason">
+            <Card>
+              <Text selectable>{statusReason}</Text>
+            </Card>
+          </Section>
+        )}
       </Column>
-      {status === 'pending' && (
-        <>
-          <ApplicationSteps professional={professional} />
-          <PushPermissionBanner reason="We'll tell you when you're approved." />
-        </>
-      )}
-      {statusReason !== null && (
-        <Section title="Reason">
-          <Card>
-            <Text selectable>{statusReason}</Text>
-          </Card>
-        </Section>
-      )}
-
       <RowGroup>
         <AccountDeletionRow onPress={() => router.push('/approval/account-deletion')} />
       </RowGroup>
@@ -84,4 +83,4 @@ export function ApprovalGateScreen(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ introduction: { flexGrow: 1 } });
+const styles = StyleSheet.create({ status: { flexGrow: 1 } });
