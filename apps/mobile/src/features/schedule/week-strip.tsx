@@ -65,7 +65,7 @@ const StripDay = memo(function StripDay({ date, sessionCount, isSelected, onSele
         {formatLocalDate(date, 'D')}
       </Text>
       <View style={styles.dots}>
-        {Array.from({ length: Math.min(day.sessionCount, MAX_DOT_COUNT) }, (_, index) => (
+        {Array.from({ length: Math.min(sessionCount, MAX_DOT_COUNT) }, (_, index) => (
           <View key={index} style={[styles.dot, isSelected && styles.selectedDot]} />
         ))}
       </View>
