@@ -36,7 +36,7 @@ export function SummaryDraftButton({ sessionId, onDraft }: SummaryDraftButtonPro
       {isSheetOpen && (
         <SummaryDraftSheet
           sessionId={sessionId}
-          initialNotes={notes}
+          notes={notes}
           onChangeNotes={setNotes}
           onDraft={handleDraft}
           onClose={() => setIsSheetOpen(false)}
