@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPackage, fetchRows } from '../../../../server/test/factories';
 import { createPayment } from '../../../../server/test/payment-factories';
 import { setUpApp } from '../../../test/set-up-app';
-import { fillField, pickDateOrTime, pressButton, pressControl } from '../../../test/user-actions';
+import { fillField, pickDateOrTime, pressButton, pressControl, runUserAction } from '../../../test/user-actions';
 
 const app = setUpApp();
 
@@ -84,7 +84,7 @@ test('closing a changed sheet asks before discarding it', async () => {
   await openPaymentSheet();
   await fillField('Amount (USD)', '100');
 
-  await pressButton('Close sheet');
+  await runUserAction(() => fireEvent.press(screen.getByLabelText('Close sheet', { includeHiddenElements: true })));
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });

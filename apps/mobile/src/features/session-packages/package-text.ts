@@ -10,9 +10,9 @@ export function formatExpiry(expiresOn: LocalDate, today: LocalDate): string {
   return `${expiresOn < today ? 'Expired' : 'Expires'} ${formatMonthDay(expiresOn, today)}`;
 }
 
-/** "Started Jan 3" or "Starts Feb 1, with 2 sessions already used". */
+/** "Package started Jan 3" or "Package starts Feb 1, with 2 sessions already used". */
 export function formatStart({ startsOn, initialUsedSessions }: SessionPackage, today: LocalDate): string {
-  const startText = `${startsOn > today ? 'Starts' : 'Started'} ${formatMonthDay(startsOn, today)}`;
+  const startText = `Package ${startsOn > today ? 'starts' : 'started'} ${formatMonthDay(startsOn, today)}`;
   if (initialUsedSessions === 0) return startText;
   return `${startText}, with ${formatCount(initialUsedSessions, 'session')} already used`;
 }

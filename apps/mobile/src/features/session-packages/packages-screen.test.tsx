@@ -13,7 +13,7 @@ test('a row shows the used and total sessions, the expiry date and the status', 
   await phone.launchApp('/packages');
 
   expect(await screen.findByRole('button', { name: /Mia Torres/ })).toHaveTextContent(
-    /6\/10 used · Expires Mar 31.*Active/,
+    /Active.*6\/10 used · Expires Mar 31/,
   );
 });
 

@@ -70,6 +70,26 @@ describe('content', () => {
   });
 });
 
+describe('navigation', () => {
+  test('Book opens the session editor with the student', async () => {
+    await openProfile();
+
+    await pressButton('Book');
+
+    await screen.findByRole('button', { name: 'Save session' });
+    expect(screen.getByRole('button', { name: /Mia Torres/ })).toBeOnTheScreen();
+  });
+
+  test('"Ask the assistant" opens the assistant with the student', async () => {
+    await openProfile();
+
+    await chooseMenuAction('Ask the assistant');
+
+    await screen.findByRole('heading', { name: 'Assistant' });
+    expect(await screen.findByText('Mia Torres')).toBeOnTheScreen();
+  });
+});
+
 describe('contacting', () => {
   test('Call dials the only number at once', async () => {
     const { phone } = await openProfile({ guardianPhone: '+1 (212) 555-0142' });

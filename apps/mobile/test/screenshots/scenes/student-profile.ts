@@ -52,6 +52,14 @@ export const scenes = [
     },
   },
   {
+    name: 'student-two-phone-numbers',
+    async prepare(phone) {
+      await phone.client.patch(`/v1/students/${getDemoStudentId('Mia Torres')}`, { phone: '+1 212 555 0188' });
+      await openProfile(phone, 'Mia Torres', 'videos');
+      await phone.pressButton('Text');
+    },
+  },
+  {
     name: 'student-no-phone-number',
     async prepare(phone) {
       await openProfile(phone, 'Omar Haddad');
