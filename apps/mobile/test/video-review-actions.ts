@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createReadyVideo } from '../../server/test/fixtures/video-fixtures';
-import { runUserAction } from './user-actions';
+import { pressButton, runUserAction } from './user-actions';
 
 /** An account with one ready 30-second video, on a phone whose app has not been launched. */
 export async function createPhoneWithVideo(app) {
@@ -44,4 +44,13 @@ export function dragFinger(label, start, end = start) {
 export async function scrubToFraction(label, fraction) {
   await setViewSize(label, { width: 316, height: 52 });
   await dragFinger(label, { x: 8 }, { x: 8 + fraction * 300 });
+}
+
+/** Records the fake camera's 30-second clip from the Videos tab. */
+export async function recordVideo(studentName) {
+  await pressButton('Record');
+  await pressButton('Start recording');
+  await pressButton('Stop recording');
+  await pressButton('Save video');
+  await pressButton(studentName);
 }

@@ -2,8 +2,20 @@ import { describeDrawing, formatVideoDuration, type Annotation } from '@tutor/do
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Column, createThemedStyles, Icon, IconButton, Row, SPACING, StatusChip, Text, Touchable } from '../../../ui';
+import {
+  Column,
+  COMPACT_MAX_FONT_SCALE,
+  createThemedStyles,
+  Icon,
+  IconButton,
+  RADII,
+  Row,
+  SPACING,
+  Text,
+  Touchable,
+} from '../../../ui';
 import { SyncMark } from '../../sync-status/sync-mark';
 import { isPausedAtPosition, pauseAtPosition, type Playback, type PlaybackState } from '../playback/playback';
 
@@ -20,7 +32,11 @@ export function AnnotationRow({ annotation, playback, onOpenMenu }: AnnotationRo
   return (
     <Row gap="none" style={[styles.row, isHighlighted && styles.highlightedRow]}>
       <Touchable onPress={() => pauseAtPosition(playback, atSeconds)} style={styles.content}>
-        <StatusChip label={positionText} tone="primary" />
+        <View style={styles.positionChip}>
+          <Text variant="chip" color="primary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.position}>
+            {positionText}
+          </Text>
+        </View>
         <Column grow>
           {text !== '' && <Text>{text}</Text>}
           {drawing && (
@@ -61,5 +77,13 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: SPACING.md,
     paddingVertical: SPACING.sm,
   },
+  positionChip: {
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.chip,
+    backgroundColor: colors.primaryContainer,
+  },
+  // Digits of equal width keep the notes' text in one column.
+  position: { fontVariant: ['tabular-nums'] },
   drawingText: { flexShrink: 1 },
 }));

@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fetchRows } from '../../../../../server/test/factories';
 import { createAnnotation } from '../../../../../server/test/video-review-factories';
 import { setUpApp } from '../../../../test/set-up-app';
-import { fillField, pressButton } from '../../../../test/user-actions';
+import { fillField, pressButton, runUserAction } from '../../../../test/user-actions';
 import { createPhoneWithVideo, openReview, scrubToFraction } from '../../../../test/video-review-actions';
 
 const app = setUpApp();
@@ -43,7 +43,7 @@ test('closing a typed note asks before discarding it', async () => {
   await pressButton('Add note at current time');
   await fillField('Note', 'Finish higher');
 
-  await pressButton('Close sheet');
+  await runUserAction(() => fireEvent(screen.getByLabelText('Note at 0:00'), 'accessibilityEscape'));
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });

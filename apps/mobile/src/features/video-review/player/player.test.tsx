@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fetchRows } from '../../../../../server/test/factories';
+import { createStudent, fetchRows } from '../../../../../server/test/factories';
 import { createVideo } from '../../../../../server/test/fixtures/video-fixtures';
 import { setUpApp } from '../../../../test/set-up-app';
 import { pressButton, runUserAction } from '../../../../test/user-actions';
 import {
   createPhoneWithVideo,
   openReview,
+  recordVideo,
   replacePlayerAfterError,
   scrubToFraction,
   waitForPlayer,
@@ -84,6 +85,20 @@ test('a video that stopped offline returns to its position after reconnecting', 
   await phone.setConnected(true);
 
   expect(await waitForPlayer(phone)).toMatchObject({ positionS: 15 });
+});
+
+test('a video recorded offline plays from its file after a restart', async () => {
+  const phone = await app.createPhone();
+  await createStudent(phone.client, { name: 'Mia Torres' });
+  await phone.launchApp('/videos');
+  await phone.setConnected(false);
+  await recordVideo(/Mia Torres/);
+  await screen.findByText('Video saved');
+  await phone.restartApp('/videos');
+
+  await pressButton(/Mia Torres.*0:30/);
+
+  expect((await waitForPlayer(phone)).uri).toMatch(/^file:/);
 });
 
 test('a video that another phone is uploading says so', async () => {

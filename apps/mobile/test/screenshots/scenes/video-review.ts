@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import { createStudent, fetchRows } from '../../../../server/test/factories';
+import { createReadyVideo, createVideo, PORTRAIT_CLIP } from '../../../../server/test/fixtures/video-fixtures';
+import { createAnnotation } from '../../../../server/test/video-review-factories';
+import { drawKneeAngle, drawStroke, openReview, scrubToFraction, waitForPlayer } from '../../browser/video-page';
+
+const CIRCLE_POINTS = Array.from({ length: 21 }, (_, index) => ({
+  x: 0.7 + 0.09 * Math.cos(index / 3),
+  y: 0.4 + 0.16 * Math.sin(index / 3),
+}));
+
+async function findDemoVideo(phone, durationS = 30) {
+  return (await fetchRows(phone.client, 'videos')).find((video) => video.durationS === durationS);
+}
+
+/** A scene that starts on the demo's 30-second clip, paused on its note with a drawing. */
+function createReviewScene(name, prepare, fields) {
+  return {
+    name,
+    ...fields,
+    async prepare(phone) {
+      await openReview(phone, await findDemoVideo(phone));
+      await phone.pressButton(/Good knee bend/);
+      await prepare(phone);
+    },
+  };
+}
+
+/** A scene in which the request for the video's URL is answered by `handleRoute`. */
+function createSourceScene(name, handleRoute, prepare) {
+  return {
+    name,
+    async prepare(phone) {
+      await phone.page.route('**/download-url', handleRoute);
+      await phone.openPath(`/videos/${(await findDemoVideo(phone)).id}`);
+      await prepare(phone);
+    },
+  };
+}
+
+async function alignVideos(phone, video) {
+  await phone.openPath(`/videos/${video.id}/compare`);
+  await phone.pressButton(/\d notes?$/);
+  await phone.page.waitForFunction(() => document.querySelectorAll('video')[1]?.readyState > 2);
+  await scrubToFraction(phone.page, 'Position of video A', 12.4 / 30);
+  await scrubToFraction(phone.page, 'Position of video B', 0.4);
+}
+
+async function linkVideos(phone, video) {
+  await alignVideos(phone, video);
+  await phone.pressButton('Link videos');
+  await waitForPlayer(phone.page);
+}
+
+export const scenes = [
+  createReviewScene('review', (phone) => phone.pressButton('Speed, 1×'), { isPopulated: true }),
+  {
+    name: 'review-portrait',
+    isPopulated: true,
+    prepare: async (phone) => openReview(phone, await findDemoVideo(phone, 6)),
+  },
+  {
+    name: 'review-enlarged',
+    async prepare(phone) {
+      await openReview(phone, await findDemoVideo(phone, 6));
+      await phone.pressButton('Enlarge video');
+    },
+  },
+  createReviewScene('review-analyses', (phone) => phone.page.getByRole('tab', { name: 'Analyses' }).click()),
+  createReviewScene('review-menu', (phone) => phone.pressButton('Video options')),
+  createReviewScene('review-drawing', async (phone) => {
+    await drawKneeAngle(phone);
+    await phone.page.getByRole('tab', { name: 'Freehand' }).click();
+    await drawStroke(phone.page, CIRCLE_POINTS);
+  }),
+  createReviewScene('note-editor', (phone) => phone.pressButton('Add note at current time')),
+  createReviewScene('analysis-editor-field-errors', async (phone) => {
+    await phone.page.getByRole('tab', { name: 'Analyses' }).click();
+    await phone.pressButton('New analysis');
+    await phone.pressButton('Save analysis');
+  }),
+  { name: 'review-empty', prepare: async (phone) => openReview(phone, await findDemoVideo(phone, 9)) },
+  {
+    name: 'review-long-text',
+    phoneOptions: {},
+    async prepare(phone) {
+      const student = await createStudent(phone.client, { name: 'Alexandria Featherstonehaugh-Cholmondeley' });
+      const video = await createReadyVideo(phone.client, { studentId: student.id });
+      await createAnnotation(phone.client, video, {
+        text: 'The racket drops late and the elbow stays tight. '.repeat(4),
+      });
+      await openReview(phone, video);
+    },
+  },
+  createSourceScene(
+    'review-loading',
+    () => undefined,
+    (phone) => phone.page.getByLabel('Loading video').waitFor(),
+  ),
+  createSourceScene(
+    'review-failed',
+    (route) => route.fulfill({ json: { url: 'data:video/mp4,' }, headers: { 'Access-Control-Allow-Origin': '*' } }),
+    (phone) => phone.page.getByText("Can't play this video").waitFor(),
+  ),
+  createSourceScene(
+    'review-offline',
+    (route) => route.abort(),
+    async (phone) => {
+      await phone.setConnected(false);
+      await phone.pressButton('Add note at current time');
+      await phone.page.getByLabel('Note', { exact: true }).fill('Check the ready position');
+      await phone.pressButton('Save note');
+    },
+  ),
+  {
+    name: 'review-not-uploaded',
+    phoneOptions: {},
+    prepare: async (phone) => phone.openPath(`/videos/${(await createVideo(phone.client)).id}`),
+  },
+  { name: 'review-not-found', phoneOptions: {}, prepare: (phone) => phone.openPath(`/videos/${randomUUID()}`) },
+  {
+    name: 'compare-picker',
+    prepare: async (phone) => phone.openPath(`/videos/${(await findDemoVideo(phone)).id}/compare`),
+  },
+  {
+    name: 'compare-empty',
+    prepare: async (phone) => phone.openPath(`/videos/${(await findDemoVideo(phone, 9)).id}/compare`),
+  },
+  { name: 'compare-aligning', prepare: async (phone) => alignVideos(phone, await findDemoVideo(phone)) },
+  { name: 'compare', isPopulated: true, prepare: async (phone) => linkVideos(phone, await findDemoVideo(phone)) },
+  {
+    name: 'compare-portrait',
+    async prepare(phone) {
+      const video = await findDemoVideo(phone, 6);
+      await createReadyVideo(phone.client, { fixture: PORTRAIT_CLIP, studentId: video.studentId });
+      await linkVideos(phone, video);
+    },
+  },
+];
