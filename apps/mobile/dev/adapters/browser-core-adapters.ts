@@ -28,6 +28,8 @@ const device: Device = {
   ...nativeDevice,
   getRegionalSettings: () => ({
     ...nativeDevice.getRegionalSettings(),
+    // Browsers do not agree on how they report the first weekday.
+    firstWeekday: 1,
     uses24HourClock: !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12,
   }),
   openSettings: () => Promise.resolve(window.alert('On a phone, this opens Settings.')),

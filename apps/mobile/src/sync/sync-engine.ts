@@ -120,8 +120,9 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
 
   queue.store.subscribe(() => view.setOverlays(listOverlays()));
   const unsubscribeFromConnection = adapters.network.subscribeToConnection((isConnected) => {
-    if (isConnected) requestSync();
-    else statusStore.setState({ isOnline: false });
+    if (!isConnected) statusStore.setState({ isOnline: false });
+    // After a disconnection this cycle fails, which corrects `isOnline` when an earlier cycle was just finishing.
+    requestSync();
   });
   requestSync();
 

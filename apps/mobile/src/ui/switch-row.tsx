@@ -16,7 +16,15 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
   return (
     <ListRow
       {...rowProps}
-      trailing={<Switch aria-label={rowProps.title} value={value} disabled={disabled} onValueChange={onChange} />}
+      trailing={
+        <Switch
+          accessible
+          accessibilityLabel={rowProps.title}
+          value={value}
+          disabled={disabled}
+          onValueChange={onChange}
+        />
+      }
     />
   );
 }
