@@ -22,8 +22,8 @@ const MODE_OPTIONS: readonly { value: ScheduleMode; label: string }[] = [
   { value: 'week', label: 'Week' },
 ];
 
-/** A longer title uses the smaller type style, so it fits beside the controls on a small phone. */
-const MAX_DISPLAY_TITLE_LENGTH = 9;
+/** The width that the large type style needs per character, including a share of the chevron. */
+const DISPLAY_CHARACTER_WIDTH = 20;
 
 type ScheduleHeaderProps = { title: string; caption: string; navigation: ScheduleNavigation };
 
@@ -31,6 +31,7 @@ export function ScheduleHeader({ title, caption, navigation }: ScheduleHeaderPro
   const { DateTimePicker } = useAdapters();
   const { showSnackbar } = useOverlays();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [titleWidth, setTitleWidth] = useState(Infinity);
 
   function jumpToDate(date: string): void {
     setIsPickerOpen(false);
@@ -58,9 +59,9 @@ export function ScheduleHeader({ title, caption, navigation }: ScheduleHeaderPro
         >
           {caption}
         </Text>
-        <Row gap="xxs" style={styles.titleRow}>
+        <Row gap="xxs" style={styles.titleRow} onLayout={({ nativeEvent }) => setTitleWidth(nativeEvent.layout.width)}>
           <Text
-            variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+            variant={title.length * DISPLAY_CHARACTER_WIDTH > titleWidth ? 'title' : 'display'}
             numberOfLines={1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}

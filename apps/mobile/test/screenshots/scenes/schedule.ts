@@ -34,7 +34,7 @@ export const scenes = [
       await phone.setConnected(false);
     },
   },
-  { name: 'day-past', isPopulated: true, prepare: (phone) => phone.openPath('/?date=2026-12-30') },
+  { name: 'day-past', prepare: (phone) => phone.openPath('/?date=2026-12-30') },
   { name: 'day-time-off', prepare: (phone) => phone.openPath('/?date=2027-01-15') },
   {
     name: 'day-long-text',
