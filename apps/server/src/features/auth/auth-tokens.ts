@@ -5,6 +5,7 @@ import type { Database } from '../../database/schema';
 import { ApiError } from '../../http/api-error';
 import { ACCESS_PURPOSE, signToken } from '../../http/tokens';
 import type { Services } from '../../services';
+import { consumeRateLimits } from './rate-limits';
 import { generateSecret, hashSecret } from './secrets';
 
 const REFRESH_TOKEN_LIFETIME_MIN = 90 * MINUTES_PER_DAY;
@@ -30,6 +31,7 @@ export async function refreshAuthTokens(services: Services, refreshToken: string
     .where('expiresAt', '>', now)
     .returning(['id as refreshTokenId', 'userId'])
     .executeTakeFirstOrThrow(() => new ApiError(401, 'unauthenticated', 'refreshToken is revoked or expired'));
+  await consumeRateLimits(services, [{ limitName: 'refreshesPerAccount', subject: [claims.userId] }]);
   return { accessToken: await signToken(services, ACCESS_PURPOSE, claims), refreshToken };
 }
 

@@ -15,6 +15,8 @@ const RATE_LIMITS = {
   emailsPerAddress: { points: 300, duration: HOUR_S },
   emailsPerAccount: { points: 30, duration: HOUR_S },
   redemptionsPerAddress: { points: 600, duration: HOUR_S },
+  tokenRequestsPerAddress: { points: 6_000, duration: QUARTER_HOUR_S },
+  refreshesPerAccount: { points: 1_000, duration: QUARTER_HOUR_S },
 } as const;
 
 /** `subject` holds the values that identify what is counted, such as an email and an IP address. */
@@ -54,6 +56,11 @@ export function limitEmailRequest(services: Services, email: string, ipAddress: 
 /** Counts an attempt to use a sign-up code or a reset link. */
 export function limitRedemption(services: Services, ipAddress: string): Promise<void> {
   return consumeRateLimits(services, [{ limitName: 'redemptionsPerAddress', subject: [ipAddress] }]);
+}
+
+/** Counts a refresh or a sign-out. */
+export function limitTokenRequest(services: Services, ipAddress: string): Promise<void> {
+  return consumeRateLimits(services, [{ limitName: 'tokenRequestsPerAddress', subject: [ipAddress] }]);
 }
 
 function createLimiter({ pool }: Services, limitName: RateCounter['limitName']): RateLimiterPostgres {

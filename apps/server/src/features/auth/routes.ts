@@ -1,6 +1,7 @@
 import { definePublicRoute, type Route } from '../../http/route';
 import { refreshAuthTokens, revokeRefreshToken } from './auth-tokens';
 import { requestPasswordReset } from './password-reset';
+import { limitTokenRequest } from './rate-limits';
 import { resetPageRoutes } from './reset-page-routes';
 import {
   authTokensSchema,
@@ -48,7 +49,10 @@ export const authRoutes: Route[] = [
     summary: 'Issue an access token and extend the refresh token',
     body: refreshTokenSchema,
     response: authTokensSchema,
-    handle: ({ services, body }) => refreshAuthTokens(services, body.refreshToken),
+    async handle({ ctx, services, body }) {
+      await limitTokenRequest(services, ctx.ip);
+      return refreshAuthTokens(services, body.refreshToken);
+    },
   }),
   definePublicRoute({
     method: 'POST',
@@ -56,7 +60,8 @@ export const authRoutes: Route[] = [
     summary: 'Revoke a refresh token',
     body: refreshTokenSchema,
     response: emptyResponseSchema,
-    async handle({ services, body }) {
+    async handle({ ctx, services, body }) {
+      await limitTokenRequest(services, ctx.ip);
       await revokeRefreshToken(services, body.refreshToken);
       return {};
     },
