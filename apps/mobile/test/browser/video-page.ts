@@ -1,3 +1,5 @@
+import { getFixturePath, LANDSCAPE_CLIP } from '../../../server/test/fixtures/video-fixtures';
+
 /** Mia's hip, knee and ankle at 12.4 s of the 30-second clip, as fractions of the frame. */
 export const KNEE_ANGLE_POINTS = [
   { x: 0.4575, y: 0.613 },
@@ -47,4 +49,13 @@ export async function scrubToFraction(page, label, fraction) {
   await page.mouse.down();
   await page.mouse.move(x + fraction * width, y, { steps: 4 });
   await page.mouse.up();
+}
+
+export async function uploadFromGallery(phone, studentName) {
+  await phone.openPath('/videos');
+  await phone.pressButton('Upload');
+  const fileChooser = phone.page.waitForEvent('filechooser');
+  await phone.pressButton(/^Choose from gallery/);
+  await (await fileChooser).setFiles(getFixturePath(LANDSCAPE_CLIP));
+  await phone.pressButton(studentName);
 }

@@ -1,10 +1,5 @@
 import { createStudent } from '../../../server/test/factories';
-import {
-  createReadyVideo,
-  getFixturePath,
-  LANDSCAPE_CLIP,
-  PORTRAIT_CLIP,
-} from '../../../server/test/fixtures/video-fixtures';
+import { createReadyVideo, LANDSCAPE_CLIP, PORTRAIT_CLIP } from '../../../server/test/fixtures/video-fixtures';
 import { createAnnotation } from '../../../server/test/video-review-factories';
 import { waitUntil } from '../../../server/test/wait-until';
 import { LARGE_PHONE, PREVIEW_NOW, SMALL_PHONE, startPreview } from './preview';
@@ -26,22 +21,16 @@ beforeEach(async () => {
 afterEach(() => phone.context.close());
 afterAll(() => preview.close());
 
-function readPlayerState() {
-  return phone.page.locator('video').evaluate((video) => ({
-    uri: video.src,
-    positionS: video.currentTime,
-    isPlaying: !video.paused,
-    firstPlayedPositionS: video.played.length > 0 ? video.played.start(0) : null,
-  }));
-}
-
-async function uploadFromGallery(studentName) {
-  await phone.openPath('/videos');
-  await phone.pressButton('Upload');
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton(/^Choose from gallery/);
-  await (await fileChooser).setFiles(getFixturePath(LANDSCAPE_CLIP));
-  await phone.pressButton(studentName);
+function readPlayerState(playerIndex = 0) {
+  return phone.page
+    .locator('video')
+    .nth(playerIndex)
+    .evaluate((video) => ({
+      uri: video.src,
+      positionS: video.currentTime,
+      isPlaying: !video.paused,
+      firstPlayedPositionS: video.played.length > 0 ? video.played.start(0) : null,
+    }));
 }
 
 async function saveNote(text) {
@@ -84,7 +73,7 @@ async function limitBuffering() {
 
 test('tapping a note added at 0:12 of an uploaded clip seeks the player to 0:12', async () => {
   await createStudent(phone.client, { name: 'Mia Torres' });
-  await uploadFromGallery(/Mia Torres/);
+  await uploadFromGallery(phone, /Mia Torres/);
   await phone.pressButton(/Mia Torres.*0:30, Ready/);
   await waitForPlayer(phone.page);
   await scrubToFraction(phone.page, 'Video position', 0.4);
@@ -146,6 +135,21 @@ test('dragging across the picture moves frame by frame', async () => {
   );
 
   expect(await readPlayerState()).toMatchObject({ positionS: expect.closeTo(0.6, 1), isPlaying: false });
+});
+
+test('linked videos play together and pause in alignment', async () => {
+  const video = await createReadyVideo(phone.client);
+  await createReadyVideo(phone.client, { studentId: video.studentId });
+  await phone.openPath(`/videos/${video.id}/compare`);
+  await phone.pressButton(/0 notes/);
+  await scrubToFraction(phone.page, 'Position of video A', 0.5);
+  await phone.pressButton('Link videos');
+  await phone.pressButton('Play');
+  await waitUntil(async () => (await readPlayerState(1)).positionS > 1);
+
+  await phone.pressButton('Pause');
+
+  expect((await readPlayerState(0)).positionS - (await readPlayerState(1)).positionS).toBeCloseTo(15, 2);
 });
 
 test('playback continues from the same position after the signed URL expires', async () => {

@@ -43,11 +43,9 @@ export function observePlayer(
     if (status !== 'readyToPlay' || isLoaded) return;
     isLoaded = true;
     listener.onLoad?.(createControls(player), player.duration);
+    if (!listener.onFrameFormat) return;
     // A video whose format cannot be read still plays. Only new drawings need the format.
-    readFrameFormat().then(
-      (format) => listener.onFrameFormat?.(format),
-      () => undefined,
-    );
+    readFrameFormat().then(listener.onFrameFormat, () => undefined);
   }
 
   const subscriptions = [

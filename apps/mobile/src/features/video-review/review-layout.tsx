@@ -35,7 +35,7 @@ export function ReviewLayout({ aspectRatio, isDrawing, player, controls, list }:
             <IconButton
               icon={isEnlarged ? Minimize2 : Maximize2}
               label={isEnlarged ? 'Shrink video' : 'Enlarge video'}
-              fill="backdrop"
+              fill="surfaceVariant"
               onPress={() => setIsEnlarged(!isEnlarged)}
             />
           </View>
@@ -48,6 +48,6 @@ export function ReviewLayout({ aspectRatio, isDrawing, player, controls, list }:
 }
 
 const styles = StyleSheet.create({
-  resizeButton: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
+  resizeButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.md },
   controls: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

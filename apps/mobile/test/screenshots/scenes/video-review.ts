@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { createStudent, fetchRows } from '../../../../server/test/factories';
 import { createReadyVideo, createVideo, PORTRAIT_CLIP } from '../../../../server/test/fixtures/video-fixtures';
 import { createAnnotation } from '../../../../server/test/video-review-factories';
-import { drawKneeAngle, drawStroke, openReview, scrubToFraction, waitForPlayer } from '../../browser/video-page';
+import {
+  drawKneeAngle,
+  drawStroke,
+  openReview,
+  scrubToFraction,
+  uploadFromGallery,
+  waitForPlayer,
+} from '../../browser/video-page';
 
 const CIRCLE_POINTS = Array.from({ length: 21 }, (_, index) => ({
   x: 0.7 + 0.09 * Math.cos(index / 3),
@@ -112,6 +119,15 @@ export const scenes = [
       await phone.pressButton('Save note');
     },
   ),
+  {
+    name: 'review-uploading',
+    async prepare(phone) {
+      await phone.page.route('**/v1/video-uploads/*', () => undefined);
+      await uploadFromGallery(phone, /Priya Nair/);
+      await phone.pressButton('Review');
+      await waitForPlayer(phone.page);
+    },
+  },
   {
     name: 'review-not-uploaded',
     phoneOptions: {},

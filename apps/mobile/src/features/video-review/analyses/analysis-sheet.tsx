@@ -3,9 +3,8 @@ import { getChangedFields, LIMITS, type AnalysisContent } from '@tutor/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
-import { createNameSchema, createRequiredTextSchema, FormTextField } from '../../../forms';
+import { createNameSchema, createRequiredTextSchema, FormSheet, FormTextField } from '../../../forms';
 import { useEnqueueMutation } from '../../../workspace';
-import { FormSheet } from '../form-sheet';
 import { createAnalysisMutation, updateAnalysisMutation } from '../mutations';
 import type { AnalysisEdit } from './use-analysis-editor';
 

@@ -75,7 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.md,
     minHeight: 48,
     paddingLeft: SPACING.md,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.md,
   },
   positionChip: {
     paddingHorizontal: SPACING.sm,

@@ -3,9 +3,8 @@ import { formatVideoDuration, getChangedFields, LIMITS, type Annotation } from '
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
-import { createRequiredTextSchema, createTextSchema, FormTextField } from '../../../forms';
+import { createRequiredTextSchema, createTextSchema, FormSheet, FormTextField } from '../../../forms';
 import { useEnqueueMutation } from '../../../workspace';
-import { FormSheet } from '../form-sheet';
 import { createAnnotationMutation, updateAnnotationMutation } from '../mutations';
 import type { RowEdit } from '../row-edit';
 

@@ -1,4 +1,4 @@
-import { formatRelativeInstant, type Video } from '@tutor/domain';
+import { formatMonthDay, getLocalDate, type Video } from '@tutor/domain';
 import StepBack from 'lucide-react-native/icons/step-back';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import type { ReactElement } from 'react';
@@ -25,7 +25,7 @@ export function ComparisonPane({
   clip: { letter, video, playback },
   gesturePlayback,
 }: ComparisonPaneProps): ReactElement {
-  const display = useDisplay();
+  const { timeZone, today } = useDisplay();
   const annotations = useAnnotations(video.id);
   return (
     <Column grow>
@@ -34,7 +34,10 @@ export function ComparisonPane({
         <SavedDrawings playback={playback} annotations={annotations} />
       </ClipPlayer>
       <View style={styles.caption}>
-        <StatusChip label={`${letter} · ${formatRelativeInstant(video.recordedAt, display)}`} />
+        <StatusChip
+          label={`${letter} · ${formatMonthDay(getLocalDate(video.recordedAt, timeZone), today)}`}
+          tone="primary"
+        />
       </View>
     </Column>
   );
@@ -45,7 +48,7 @@ export function AlignmentRow({ clip: { letter, video, playback } }: { clip: Comp
   const annotations = useAnnotations(video.id);
   return (
     <Row gap="xs">
-      <StatusChip label={letter} />
+      <StatusChip label={letter} tone="primary" />
       <Column grow>
         <Scrubber playback={playback} label={`Position of video ${letter}`} markers={annotations} />
       </Column>

@@ -1,4 +1,4 @@
-import { formatCount, formatRelativeInstant, type Video } from '@tutor/domain';
+import { formatCount, formatInstantTime, formatRelativeDate, getLocalDate, type Video } from '@tutor/domain';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import type { ReactElement } from 'react';
 import { Button, CardList, EmptyState, ListRow, Screen, ScreenHeader } from '../../../ui';
@@ -14,6 +14,11 @@ export function SecondVideoPicker({ firstVideo, onSelect }: SecondVideoPickerPro
   const replica = useReplica();
   const display = useDisplay();
   const student = replica.getRow('students', firstVideo.studentId);
+
+  function describeVideo({ id, recordedAt }: Video): string {
+    return `${formatInstantTime(recordedAt, display)} · ${formatCount(listAnnotations(replica, id).length, 'note')}`;
+  }
+
   return (
     <Screen scrollable={false} header={<ScreenHeader title="Compare" />}>
       <CardList
@@ -23,8 +28,8 @@ export function SecondVideoPicker({ firstVideo, onSelect }: SecondVideoPickerPro
         renderItem={(video) => (
           <ListRow
             leading={<VideoThumbnail video={video} />}
-            title={formatRelativeInstant(video.recordedAt, display)}
-            subtitle={formatCount(listAnnotations(replica, video.id).length, 'note')}
+            title={formatRelativeDate(getLocalDate(video.recordedAt, display.timeZone), display.today)}
+            subtitle={describeVideo(video)}
             onPress={() => onSelect(video.id)}
           />
         )}

@@ -1,7 +1,7 @@
 import { clampNumber, snapToFrame, type Video } from '@tutor/domain';
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from '../../../adapters/core/core-adapters';
-import type { PlayerControls, PlayerListener } from '../../../adapters/playback/playback-adapters';
+import type { FrameFormat, PlayerControls, PlayerListener } from '../../../adapters/playback/playback-adapters';
 import { isAtLastFrame, type Playback, type PlaybackState } from './playback';
 import { createRenewalPolicy } from './renewal-policy';
 
@@ -83,6 +83,10 @@ export function createClipPlayback(video: Video, clock: Clock): ClipPlayback {
     setState({ sourceStatus: 'failed', isPlaying: false });
   }
 
+  function setFrameFormat({ aspectRatio, frameRate }: FrameFormat): void {
+    setState({ aspectRatio, frameRate: frameRate ?? DEFAULT_FRAME_RATE });
+  }
+
   const listener: PlayerListener = {
     onLoad(loadedControls, durationS) {
       controls = loadedControls;
@@ -92,8 +96,8 @@ export function createClipPlayback(video: Video, clock: Clock): ClipPlayback {
       setPosition(getState().positionS);
       if (getState().isPlaying) startPlayback();
     },
-    onFrameFormat: ({ aspectRatio, frameRate }) =>
-      setState({ aspectRatio, frameRate: video.frameRate ?? frameRate ?? DEFAULT_FRAME_RATE }),
+    // The row has the format once the server has measured the file.
+    onFrameFormat: video.frameRate === null ? setFrameFormat : undefined,
     onProgress(positionS) {
       if (controls && getState().isPlaying) setState({ positionS: Math.min(positionS, getState().durationS) });
     },

@@ -5,7 +5,7 @@ import { useIsOnline } from '../../../workspace';
 import { useVideoSource } from '../../videos/use-video-source';
 import type { ClipPlayback } from './clip-playback';
 
-type SourceProblem = 'notUploaded' | 'offline' | 'failed';
+type SourceProblem = 'notUploaded' | 'uploadFailed' | 'offline' | 'failed';
 
 type PlayerSource = {
   uri: string | null;
@@ -32,7 +32,8 @@ export function usePlayerSource(video: Video, playback: ClipPlayback): PlayerSou
 
   function findProblem(): SourceProblem | null {
     if (isLoaded) return null;
-    if (!isLocal && !isLoading && video.uploadStatus !== 'ready') return 'notUploaded';
+    if (!isLocal && video.uploadStatus === 'uploading') return 'notUploaded';
+    if (!isLocal && video.uploadStatus === 'failed') return 'uploadFailed';
     if (!isLocal && !isOnline) return 'offline';
     const hasNoSource = uri === null && !isLoading && sourceStatus !== 'renewing';
     return sourceStatus === 'failed' || hasNoSource ? 'failed' : null;

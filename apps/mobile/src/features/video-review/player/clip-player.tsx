@@ -43,6 +43,7 @@ export function ClipPlayer({ video, playback, isMuted, children }: ClipPlayerPro
       {problem === 'notUploaded' && (
         <PlayerMessage icon={CloudUpload} title="Not uploaded yet" message="It plays here once its upload finishes." />
       )}
+      {problem === 'uploadFailed' && <PlayerMessage icon={CircleAlert} title="This video didn't upload" />}
       {problem === 'offline' && (
         <PlayerMessage icon={CloudOff} title="Connect to play this video" message="Notes and analyses still work." />
       )}

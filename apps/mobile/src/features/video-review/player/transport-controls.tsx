@@ -12,6 +12,7 @@ import {
   MIN_TOUCH_SIZE,
   RADII,
   Row,
+  SPACING,
   Text,
   Touchable,
   useAppTheme,
@@ -36,7 +37,7 @@ export function TransportControls({ playback, action }: TransportControlsProps):
   const PlayGlyph = isPlaying ? Pause : Play;
 
   return (
-    <Row justify="space-between">
+    <Row justify="space-between" style={styles.row}>
       <Touchable
         aria-label={`Speed, ${rate}×`}
         onPress={() => playback.setRate(RATES[RATES.indexOf(rate) + 1] ?? 1)}
@@ -69,6 +70,7 @@ export function TransportControls({ playback, action }: TransportControlsProps):
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  row: { paddingTop: SPACING.xxs },
   sideButton: {
     width: 64,
     height: MIN_TOUCH_SIZE,

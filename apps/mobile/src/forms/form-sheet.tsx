@@ -1,10 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { DISCARD_CONFIRMATION, SubmitButton, useFormSubmission, type SubmissionOptions } from '../../forms';
-import { Sheet, useOverlays } from '../../ui';
+import { Sheet, useOverlays } from '../ui';
+import { SubmitButton } from './submit-button';
+import { DISCARD_CONFIRMATION } from './use-discard-prompt';
+import { useFormSubmission, type SubmissionOptions } from './use-form-submission';
 
 type FormSheetProps<Values extends FieldValues, Output> = SubmissionOptions<Values, Output> & {
   title: string;
+  /** Replaces the visible title. */
+  header?: ReactNode;
   submitLabel: string;
   onClose: () => void;
   children: ReactNode;
@@ -12,7 +16,7 @@ type FormSheetProps<Values extends FieldValues, Output> = SubmissionOptions<Valu
 
 /** An editor in a sheet: Save above the keyboard, Retry after a failure, and a question before discarding changes. */
 export function FormSheet<Values extends FieldValues, Output>(props: FormSheetProps<Values, Output>): ReactElement {
-  const { title, submitLabel, onClose, children } = props;
+  const { title, header, submitLabel, onClose, children } = props;
   const { requestConfirmation } = useOverlays();
   const submission = useFormSubmission(props);
 
@@ -23,6 +27,7 @@ export function FormSheet<Values extends FieldValues, Output>(props: FormSheetPr
   return (
     <Sheet
       title={title}
+      header={header}
       onClose={() => void requestClose()}
       footer={<SubmitButton submission={submission} label={submitLabel} />}
     >
