@@ -42,7 +42,7 @@ export function StudentVideosTab({ student, header }: StudentVideosTabProps): Re
         <EmptyState
           icon={VideoIcon}
           title="No videos yet"
-          message="Record a clip to review it together in slow motion."
+          message="Record a clip during a session, then watch it together in slow motion."
         />
       }
     />

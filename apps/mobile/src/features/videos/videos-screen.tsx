@@ -54,7 +54,7 @@ export function VideosScreen(): ReactElement {
 
 function VideosEmptyState({ hasVideos }: { hasVideos: boolean }): ReactElement {
   if (hasVideos) {
-    const message = "Try another spelling of the student's name.";
+    const message = 'Try another spelling of the name.';
     return <EmptyState icon={SearchX} tone="neutral" title="No matching videos" message={message} />;
   }
   return (

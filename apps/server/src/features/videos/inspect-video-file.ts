@@ -1,13 +1,14 @@
 import { findVideoFileProblem, type VideoFileProblem, type VideoMetadata } from '@tutor/domain';
-import { EncodedPacketSink, FilePathSource, Input, MP4, QTFF } from 'mediabunny';
+import { FilePathSource, Input, MP4, QTFF, type InputVideoTrack } from 'mediabunny';
 
 const FRAME_RATE_SAMPLE_COUNT = 2_000;
 const MAX_FRAME_SIZE = 16_384;
 const MAX_FRAME_RATE = 1_000;
+const MAX_MISSING_DURATION_S = 1;
 
 export type Inspection = { metadata: VideoMetadata } | { problem: VideoFileProblem };
 
-/** Reads only the container's index and the last frame. Both phone platforms play MP4 and QuickTime. */
+/** Reads only the container's index, never the whole file. Both phone platforms play MP4 and QuickTime. */
 export async function inspectVideoFile(filePath: string): Promise<Inspection> {
   const input = new Input({ source: new FilePathSource(filePath), formats: [MP4, QTFF] });
   try {
@@ -24,8 +25,7 @@ export async function inspectVideoFile(filePath: string): Promise<Inspection> {
 async function inspectInput(input: Input): Promise<Inspection> {
   const track = await input.getPrimaryVideoTrack();
   if (!track) return { problem: (await input.getPrimaryAudioTrack()) ? 'no_video_track' : 'unreadable' };
-  // The index of a truncated file still lists the frames that were cut off.
-  if (!(await new EncodedPacketSink(track).getPacket(Infinity))) return { problem: 'unreadable' };
+  if (await isTruncated(track)) return { problem: 'unreadable' };
 
   const { averagePacketRate } = await track.computePacketStats(FRAME_RATE_SAMPLE_COUNT);
   const metadata = {
@@ -42,4 +42,10 @@ async function inspectInput(input: Input): Promise<Inspection> {
 function hasValidFrameFormat({ width, height, frameRate }: VideoMetadata): boolean {
   const hasValidSize = [width, height].every((size) => size > 0 && size <= MAX_FRAME_SIZE);
   return hasValidSize && frameRate > 0 && frameRate <= MAX_FRAME_RATE;
+}
+
+/** The header states the full duration, while `computeDuration` ends at the last frame that the file contains. */
+async function isTruncated(track: InputVideoTrack): Promise<boolean> {
+  const statedDurationS = (await track.getDurationFromMetadata()) ?? 0;
+  return statedDurationS - (await track.computeDuration()) > MAX_MISSING_DURATION_S;
 }
