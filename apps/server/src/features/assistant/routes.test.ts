@@ -5,7 +5,7 @@ import { createRecord } from '../../../test/record-factories';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import { saveChanges } from '../../database/save-changes';
 import { runWriteTransaction } from '../../database/write-transaction';
-import { listAssistantTurns } from './turn-repository';
+import { getTurnPage } from './turn-repository';
 
 const server = setUpTestServer();
 const TURNS_PATH = '/v1/assistant/turns';
@@ -187,6 +187,6 @@ describe('the history', () => {
 
     await database.deleteFrom('users').where('id', '=', client.userId).execute();
 
-    expect(await listAssistantTurns({ database, professionalId: client.professionalId })).toEqual([]);
+    expect((await getTurnPage({ database, professionalId: client.professionalId })).turns).toEqual([]);
   });
 });

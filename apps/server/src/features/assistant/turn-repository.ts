@@ -32,11 +32,6 @@ function selectTurns({ database, professionalId }: AccountScope): TurnQuery {
     .orderBy('sequenceNumber', 'desc');
 }
 
-/** Newest first. */
-export function listAssistantTurns(scope: AccountScope): Promise<AssistantTurn[]> {
-  return selectTurns(scope).execute();
-}
-
 /** `cursor` is the id of the previous page's last turn. Throws `not_found` when that turn does not exist. */
 export async function getTurnPage(scope: AccountScope, cursor: string | undefined): Promise<AssistantTurnPage> {
   let query = selectTurns(scope).limit(PAGE_SIZE + 1);
