@@ -64,6 +64,17 @@ describe('defaults', () => {
     expect(await findButton('Package, January block')).toBeOnTheScreen();
   });
 
+  test("shows the start in the profile's zone, and names that zone, when the device is in another", async () => {
+    const phone = await app.createPhone({ timezone: 'Europe/Rome' });
+    phone.adapters.device.regionalSettings.timeZone = 'Asia/Dubai';
+    const { id } = await createSession(phone.client, { startsAt: '2027-07-04T22:30:00Z' });
+
+    await phone.launchApp(`/sessions/${id}/edit`);
+
+    expect(await findButton('Date, Mon, Jul 5')).toBeOnTheScreen();
+    expect(screen.getByText(/Rome time/)).toBeOnTheScreen();
+  });
+
   test('ignores invalid link parameters', async () => {
     const phone = await app.createPhone();
     const { id } = await createStudent(phone.client);

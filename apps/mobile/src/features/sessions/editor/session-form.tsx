@@ -5,6 +5,7 @@ import { useFormState } from 'react-hook-form';
 import { FormScreen } from '../../../forms';
 import { FieldError, RowGroup, Section } from '../../../ui';
 import { useDisplay, useReplica } from '../../../workspace';
+import { TimeZoneBanner } from '../../schedule/time-zone-banner';
 import { RepeatRow } from '../../session-series/repeat-row';
 import { createSeriesDraft, type SeriesDraft } from '../../session-series/series-draft';
 import { DurationField } from './duration-field';
@@ -69,6 +70,7 @@ export function SessionForm({ title, preset, editedSession, onSubmit, children }
           )}
         </RowGroup>
         <FieldError message={seriesDraft?.errorMessage} />
+        <TimeZoneBanner />
         <DurationField durationMin={values.durationMin} onChange={(durationMin) => setValues({ durationMin })} />
         {showsWarnings && (
           <TimingWarning
