@@ -53,14 +53,16 @@ function applySteps(steps) {
   return rows;
 }
 
+function countHeldCredits(sessions, packageId) {
+  return sessions.filter((session) => session.packageId === packageId && session.creditUsed).length;
+}
+
 test('after any status changes, relinks and renewals, usedSessions is the initial count plus the credits held', () => {
   const property = fc.property(stepsArbitrary, (steps) => {
     const { packages, sessions } = applySteps(steps);
-    const countHeldCredits = (id) =>
-      sessions.filter(({ packageId, creditUsed }) => packageId === id && creditUsed).length;
 
     expect(packages.map(({ usedSessions }) => usedSessions)).toEqual(
-      packages.map(({ id, initialUsedSessions }) => initialUsedSessions + countHeldCredits(id)),
+      packages.map(({ id, initialUsedSessions }) => initialUsedSessions + countHeldCredits(sessions, id)),
     );
   });
 
