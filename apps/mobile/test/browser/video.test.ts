@@ -3,7 +3,7 @@ import { createReadyVideo, LANDSCAPE_CLIP, PORTRAIT_CLIP } from '../../../server
 import { createAnnotation } from '../../../server/test/video-review-factories';
 import { waitUntil } from '../../../server/test/wait-until';
 import { LARGE_PHONE, PREVIEW_NOW, SMALL_PHONE, startPreview } from './preview';
-import { drawStroke, measureFrame, openReview, scrubToFraction, waitForPlayer } from './video-page';
+import { drawStroke, measureFrame, openReview, scrubToFraction, uploadFromGallery, waitForPlayer } from './video-page';
 
 const AFTER_URL_EXPIRY = '2027-01-12T19:00:00.000Z';
 const BUFFERED_SIZE_BYTES = 100_000;
@@ -139,10 +139,12 @@ test('dragging across the picture moves frame by frame', async () => {
 
 test('linked videos play together and pause in alignment', async () => {
   const video = await createReadyVideo(phone.client);
+  await createAnnotation(phone.client, video, { atSeconds: 15 });
   await createReadyVideo(phone.client, { studentId: video.studentId });
   await phone.openPath(`/videos/${video.id}/compare`);
   await phone.pressButton(/0 notes/);
-  await scrubToFraction(phone.page, 'Position of video A', 0.5);
+  // A tap on the middle of the scrubber snaps to the note's marker.
+  await phone.page.getByRole('slider', { name: 'Position of video A' }).click();
   await phone.pressButton('Link videos');
   await phone.pressButton('Play');
   await waitUntil(async () => (await readPlayerState(1)).positionS > 1);

@@ -4,7 +4,7 @@ import Columns2 from 'lucide-react-native/icons/columns-2';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import Share from 'lucide-react-native/icons/share';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { ActionSheet, closeScreen, IconButton, ScreenHeader, type SheetAction } from '../../ui';
 import { useDisplay, useReplica } from '../../workspace';
@@ -29,7 +29,7 @@ export function ReviewHeader({ video }: { video: Video }): ReactElement {
     },
     {
       label: 'Delete video',
-      icon: Trash2,
+      icon: Trash,
       isDestructive: true,
       async onPress() {
         if (await deleteVideo(video)) closeScreen();

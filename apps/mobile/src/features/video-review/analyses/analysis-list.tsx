@@ -1,7 +1,7 @@
 import type { Analysis } from '@tutor/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useAdapters } from '../../../adapters/adapters-context';
 import { ActionSheet, CardList, useOverlays, type SheetAction } from '../../../ui';
@@ -31,7 +31,7 @@ export function AnalysisList({ analyses, onEdit, header }: AnalysisListProps): R
     return [
       { label: 'Edit analysis', icon: Pencil, onPress: () => onEdit(analysis) },
       { label: 'Share analysis', icon: Share, onPress: () => device.shareText(sharedText) },
-      { label: 'Delete analysis', icon: Trash2, isDestructive: true, onPress: () => deleteAnalysis(analysis) },
+      { label: 'Delete analysis', icon: Trash, isDestructive: true, onPress: () => deleteAnalysis(analysis) },
     ];
   }
 

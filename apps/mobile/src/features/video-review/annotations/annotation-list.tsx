@@ -1,7 +1,7 @@
 import { formatVideoDuration, type Annotation } from '@tutor/domain';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { ActionSheet, CardList, useOverlays, type SheetAction } from '../../../ui';
 import { usePullToRefresh, useSyncEngine } from '../../../workspace';
@@ -38,7 +38,7 @@ export function AnnotationList({ annotations, playback, editor, header }: Annota
       ...(editor.canDraw
         ? [{ label: drawingLabel, icon: PenLine, onPress: () => editor.editDrawing(annotation) }]
         : []),
-      { label: 'Delete note', icon: Trash2, isDestructive: true, onPress: () => deleteAnnotation(annotation) },
+      { label: 'Delete note', icon: Trash, isDestructive: true, onPress: () => deleteAnnotation(annotation) },
     ];
   }
 
