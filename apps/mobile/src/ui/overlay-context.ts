@@ -1,4 +1,5 @@
 import { createRequiredContext } from '../react/create-required-context';
+import type { AppTheme } from './theme';
 
 export type SnackbarRequest = { message: string; action?: { label: string; onPress: () => unknown } };
 
@@ -19,6 +20,8 @@ type Overlays = {
   runAction: (action: () => unknown) => void;
   /** Hides the screen from screen readers until the returned function is called. */
   registerModal: () => () => void;
+  /** Sets the theme of confirmations. Undefined restores the system's theme. */
+  setOverlayTheme: (theme: AppTheme | undefined) => void;
 };
 
 export const [OverlayContext, useOverlays] = createRequiredContext<Overlays>('OverlayContext');

@@ -1,12 +1,11 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { Portal } from 'react-native-paper';
-import { Button } from './button';
+import { Portal, ThemeProvider } from 'react-native-paper';
+import { ConfirmationSheet } from './confirmation-sheet';
 import { Column } from './layout';
 import { OverlayContext, type ConfirmationRequest, type SnackbarRequest } from './overlay-context';
-import { Sheet } from './sheet';
 import { Snackbar } from './snackbar';
-import { Text } from './text';
+import { useAppTheme, type AppTheme } from './theme';
 
 type OpenConfirmation = ConfirmationRequest & { resolve: (isConfirmed: boolean) => void };
 type OverlayHostProps = { children: ReactNode; getErrorMessage: (error: unknown) => string };
@@ -15,6 +14,8 @@ type OverlayHostProps = { children: ReactNode; getErrorMessage: (error: unknown)
 export function OverlayHost({ children, getErrorMessage }: OverlayHostProps): ReactElement {
   const [snackbar, setSnackbar] = useState<SnackbarRequest | null>(null);
   const [confirmation, setConfirmation] = useState<OpenConfirmation | null>(null);
+  const [overlayTheme, setOverlayTheme] = useState<AppTheme>();
+  const systemTheme = useAppTheme();
   const [modalCount, setModalCount] = useState(0);
 
   const overlays = useMemo(() => {
@@ -41,6 +42,7 @@ export function OverlayHost({ children, getErrorMessage }: OverlayHostProps): Re
       showSnackbar,
       requestConfirmation,
       registerModal,
+      setOverlayTheme,
       runAction: (action: () => unknown) => void runAction(action),
     };
   }, [getErrorMessage]);
@@ -57,21 +59,9 @@ export function OverlayHost({ children, getErrorMessage }: OverlayHostProps): Re
           {children}
         </Column>
         {confirmation && (
-          <Sheet title={confirmation.title} onClose={() => closeConfirmation(false)}>
-            <Text color="onSurfaceVariant">{confirmation.message}</Text>
-            <Column gap="sm">
-              <Button
-                label={confirmation.confirmLabel}
-                variant={confirmation.isDestructive ? 'destructive' : 'primary'}
-                onPress={() => closeConfirmation(true)}
-              />
-              <Button
-                label={confirmation.cancelLabel ?? 'Cancel'}
-                variant="neutral"
-                onPress={() => closeConfirmation(false)}
-              />
-            </Column>
-          </Sheet>
+          <ThemeProvider theme={overlayTheme ?? systemTheme}>
+            <ConfirmationSheet request={confirmation} onAnswer={closeConfirmation} />
+          </ThemeProvider>
         )}
       </Portal.Host>
       {snackbar && <Snackbar request={snackbar} runAction={overlays.runAction} onDismiss={() => setSnackbar(null)} />}

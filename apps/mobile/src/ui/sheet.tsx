@@ -4,7 +4,7 @@ import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from '
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
-import Animated, { FadeIn, FadeInDown, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeInDown, FadeOut, FadeOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOverlays } from './overlay-context';
 import { Text } from './text';
@@ -55,7 +55,12 @@ function SheetSurface({ title, header, onClose, footer, fullHeight, children }: 
   }, []);
 
   return (
-    <Animated.View entering={FadeIn.duration(140)} exiting={FadeOut.duration(120)} style={styles.backdrop}>
+    <>
+      <Animated.View
+        entering={FadeIn.duration(140)}
+        exiting={FadeOut.duration(140)}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
       <KeyboardAvoidingView behavior="padding" style={[styles.position, { paddingTop: insets.top + SPACING.lg }]}>
         <Pressable role="button" aria-label="Close sheet" onPress={() => onClose()} style={StyleSheet.absoluteFill} />
         <Animated.View
@@ -64,6 +69,7 @@ function SheetSurface({ title, header, onClose, footer, fullHeight, children }: 
           aria-label={title}
           onAccessibilityEscape={onClose}
           entering={FadeInDown.duration(200)}
+          exiting={FadeOutDown.duration(140)}
           style={[
             styles.surface,
             fullHeight ? styles.fullHeight : { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
@@ -93,12 +99,12 @@ function SheetSurface({ title, header, onClose, footer, fullHeight, children }: 
           {footer !== undefined && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Animated.View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  backdrop: { backgroundColor: colors.backdrop, pointerEvents: 'none' },
   position: { flex: 1, justifyContent: 'flex-end' },
   surface: {
     flexShrink: 1,

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { findAccessibilityViolations } from '../browser/accessibility';
 import { LARGE_PHONE, SMALL_PHONE, startPreview } from '../browser/preview';
 import { writeContactSheets } from './contact-sheets';
+import { enlargeText } from './enlarge-text';
 
 const OUTPUT_DIRECTORY = path.resolve('screenshots');
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
@@ -13,6 +14,7 @@ const VARIANTS = [
   { suffix: '-dark', colorScheme: 'dark', size: LARGE_PHONE },
   { suffix: '-small', colorScheme: 'light', size: SMALL_PHONE },
   { suffix: '-small-dark', colorScheme: 'dark', size: SMALL_PHONE },
+  { suffix: '-large-text', colorScheme: 'light', size: SMALL_PHONE, hasLargeText: true },
 ];
 
 function reportFailure(sceneName, message) {
@@ -22,7 +24,7 @@ function reportFailure(sceneName, message) {
 
 /**
  * A scene is `{ name, phoneOptions?, isPopulated?, prepare(phone) }`. Its account has the demo data unless
- * `phoneOptions` is given. A populated scene is captured in both themes and at both sizes.
+ * `phoneOptions` is given. A populated scene is captured in both themes, at both sizes, and with large text.
  */
 async function captureScene(preview, directory, { name, phoneOptions = { hasDemoData: true }, isPopulated, prepare }) {
   const phone = await preview.createPhone(phoneOptions);
@@ -35,9 +37,10 @@ async function captureScene(preview, directory, { name, phoneOptions = { hasDemo
     reportFailure(name, error.message);
   }
   await page.mouse.move(0, 0);
-  for (const { suffix, colorScheme, size } of isPopulated ? VARIANTS : VARIANTS.slice(0, 1)) {
+  for (const { suffix, colorScheme, size, hasLargeText } of isPopulated ? VARIANTS : VARIANTS.slice(0, 1)) {
     await page.emulateMedia({ colorScheme });
     await phone.setPhoneSize(size);
+    if (hasLargeText) await enlargeText(page);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     imagePaths.push(path.join(directory, `${name}${suffix}.png`));
     await page.screenshot({ path: imagePaths.at(-1) });
