@@ -2,11 +2,12 @@ import { getSessionInterval, type Session } from '../sessions';
 import {
   clipIntervals,
   containsInterval,
+  getDayInstant,
   getDayInterval,
   getInstant,
   getLocalDate,
   getWeekday,
-  listDates,
+  listZonedDays,
   mergeIntervals,
   normalizeInstant,
   subtractIntervals,
@@ -17,15 +18,12 @@ import type { Availability, AvailabilityException } from './availability';
 
 /** Returns the weekly hours inside `range` as instants. Adjacent slots merge, also across midnight. */
 export function getSlotIntervals({ timeZone, availabilitySlots }: Availability, range: Interval): Interval[] {
-  const dates = listDates(getLocalDate(range.start, timeZone), getLocalDate(range.end, timeZone));
-  const intervals = dates.flatMap((date) => {
-    const weekday = getWeekday(date);
+  const days = listZonedDays(getLocalDate(range.start, timeZone), getLocalDate(range.end, timeZone), timeZone);
+  const intervals = days.flatMap((day) => {
+    const weekday = getWeekday(day.date);
     return availabilitySlots
       .filter((slot) => slot.weekday === weekday)
-      .map((slot) => ({
-        start: getInstant(date, slot.startTime, timeZone),
-        end: getInstant(date, slot.endTime, timeZone),
-      }));
+      .map((slot) => ({ start: getDayInstant(day, slot.startTime), end: getDayInstant(day, slot.endTime) }));
   });
   return clipIntervals(mergeIntervals(intervals), range);
 }

@@ -3,3 +3,4 @@ export * from './formatting';
 export * from './instants';
 export * from './intervals';
 export * from './local-time';
+export * from './zoned-days';
