@@ -13,6 +13,7 @@ export * from './session-records';
 export * from './session-series';
 export * from './sessions';
 export * from './sharing';
+export * from './status-labels';
 export * from './student-import';
 export * from './students';
 export * from './sync';

@@ -1,4 +1,12 @@
-import { getLocalDate, getLocalDateTime, getPackageStatus, type Instant } from '@tutor/domain';
+import {
+  getLocalDate,
+  getLocalDateTime,
+  getPackageStatus,
+  MESSAGE_KIND_LABELS,
+  PAYMENT_METHOD_LABELS,
+  STATUS_LABELS,
+  type Instant,
+} from '@tutor/domain';
 import { defineCsvFile } from './define-csv-file';
 import * as queries from './queries';
 import type { ExportFile, Snapshot } from './snapshot';
@@ -7,11 +15,6 @@ import type { ExportFile, Snapshot } from './snapshot';
 function formatDateTime(instant: Instant, { professional }: Snapshot): string {
   const { date, time } = getLocalDateTime(instant, professional.timezone);
   return `${date} ${time}`;
-}
-
-/** "bank_transfer" becomes "Bank transfer". */
-function formatEnumValue(value: string): string {
-  return value.charAt(0).toUpperCase() + value.slice(1).replaceAll('_', ' ');
 }
 
 function formatBoolean(value: boolean): string {
@@ -24,7 +27,7 @@ export const CSV_FILES: readonly ExportFile[] = [
     buildQuery: queries.buildStudentsQuery,
     columns: {
       Name: (row) => row.name,
-      Status: (row) => formatEnumValue(row.status),
+      Status: (row) => STATUS_LABELS[row.status],
       Email: (row) => row.email,
       Phone: (row) => row.phone,
       Level: (row) => row.level,
@@ -45,7 +48,7 @@ export const CSV_FILES: readonly ExportFile[] = [
       Student: (row) => row.studentName,
       Type: (row) => row.type,
       Location: (row) => row.location,
-      Status: (row) => formatEnumValue(row.status),
+      Status: (row) => STATUS_LABELS[row.status],
       'Cancellation reason': (row) => row.cancelReason,
       Package: (row) => row.packageName,
       'Credit used': (row) => formatBoolean(row.creditUsed),
@@ -59,7 +62,7 @@ export const CSV_FILES: readonly ExportFile[] = [
       Student: (row) => row.studentName,
       Package: (row) => row.name,
       Status: (row, { exportedAt, professional }) =>
-        formatEnumValue(getPackageStatus(row, getLocalDate(exportedAt, professional.timezone))),
+        STATUS_LABELS[getPackageStatus(row, getLocalDate(exportedAt, professional.timezone))],
       Starts: (row) => row.startsOn,
       Expires: (row) => row.expiresOn,
       Sessions: (row) => row.totalSessions,
@@ -78,7 +81,7 @@ export const CSV_FILES: readonly ExportFile[] = [
       Package: (row) => row.packageName,
       Amount: (row) => Number(row.amount),
       Currency: (row) => row.currency,
-      Method: (row) => formatEnumValue(row.method),
+      Method: (row) => PAYMENT_METHOD_LABELS[row.method],
     },
   }),
   defineCsvFile({
@@ -100,7 +103,7 @@ export const CSV_FILES: readonly ExportFile[] = [
     columns: {
       Written: (row, snapshot) => formatDateTime(row.createdAt, snapshot),
       Student: (row) => row.studentName,
-      Kind: (row) => formatEnumValue(row.kind),
+      Kind: (row) => MESSAGE_KIND_LABELS[row.kind],
       Message: (row) => row.body,
     },
   }),
