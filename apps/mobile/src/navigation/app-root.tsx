@@ -12,6 +12,7 @@ import { PaperProvider } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { AccountManagerContext } from '../account/account-context';
 import { AccountManager } from '../account/account-manager';
+import { eraseCachedFiles } from '../account/erase-cached-files';
 import type { Adapters } from '../adapters/adapters';
 import { AdaptersContext } from '../adapters/adapters-context';
 import { MUTATION_DEFINITIONS } from '../features/mutation-definitions';
@@ -53,7 +54,9 @@ function SystemThemeProvider({ children }: { children: ReactNode }): ReactElemen
 
 /** Restores the account, and checks it with the server at launch, on reconnecting and in the foreground. */
 function useRunningAccountManager(adapters: Adapters): AccountManager {
-  const [accountManager] = useState(() => new AccountManager(adapters, MUTATION_DEFINITIONS));
+  const [accountManager] = useState(
+    () => new AccountManager(adapters, MUTATION_DEFINITIONS, () => eraseCachedFiles(adapters)),
+  );
   useForegroundEffect(() => void accountManager.checkWithServer());
   useEffect(() => {
     void accountManager.restoreAccount().then(() => accountManager.checkWithServer());

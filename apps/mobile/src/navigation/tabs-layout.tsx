@@ -16,6 +16,7 @@ import {
   Text,
   Touchable,
 } from '../ui';
+import { renderReplicaScreen } from '../workspace';
 
 const TABS = [
   { name: 'index', label: 'Schedule', icon: CalendarDays },
@@ -26,7 +27,13 @@ const TABS = [
 ] as const;
 
 export function TabsLayout(): ReactElement {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+  return (
+    <Tabs
+      screenLayout={renderReplicaScreen}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
 }
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {

@@ -1,10 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { GroupedRow } from './card';
 import { FLOATING_BUTTON_CLEARANCE } from './floating-button';
 import { SectionTitle } from './section';
 import { SPACING, useAppTheme } from './theme';
+
+/** How far beyond the screen rows are mounted, in points. */
+const DRAW_DISTANCE = 200;
 
 export type CardListProps<Item> = {
   items: readonly Item[];
@@ -25,6 +28,8 @@ export type CardListProps<Item> = {
 export function CardList<Item>(props: CardListProps<Item>): ReactElement {
   const { items, getKey, renderItem, getSectionTitle, appearance = 'rows', refreshing = false, onRefresh } = props;
   const { colors } = useAppTheme();
+  // FlashList mounts its rows synchronously. Leaving them out of the first frame lets the screen's transition start.
+  const isPastFirstFrame = useDeferredValue(true, false);
 
   function isSameSection(item: Item, otherItem: Item | undefined): boolean {
     return otherItem !== undefined && getSectionTitle?.(item) === getSectionTitle?.(otherItem);
@@ -52,13 +57,14 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
 
   return (
     <FlashList
-      data={items}
+      data={isPastFirstFrame ? items : []}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getKey}
       renderItem={renderCell}
       ListHeaderComponent={props.header}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={props.footer}
-      ListEmptyComponent={props.emptyState}
+      ListEmptyComponent={items.length === 0 ? props.emptyState : null}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

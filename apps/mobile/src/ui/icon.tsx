@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONE_COLORS, useAppTheme, type ColorName, type Tone } from './theme';
 
@@ -8,14 +8,18 @@ export type IconSource = LucideIcon;
 
 type IconProps = { icon: IconSource; size?: number; color?: ColorName };
 
-export function Icon({ icon: Glyph, size = 20, color = 'onSurfaceVariant' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'onSurfaceVariant',
+}: IconProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} strokeWidth={1.9} />
     </View>
   );
-}
+});
 
 type IconBadgeProps = { icon: IconSource; tone?: Tone; size?: number };
 

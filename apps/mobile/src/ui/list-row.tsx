@@ -26,11 +26,11 @@ export function ListRow(props: ListRowProps): ReactElement {
     <RowContainer onPress={onPress} accessibilityLabel={accessibilityLabel}>
       {leading ?? (icon && <Icon icon={icon} color={color} />)}
       <Column grow>
-        <Text variant={leading ? 'rowTitle' : 'bodyStrong'} color={color} numberOfLines={2}>
+        <Text variant={leading ? 'rowTitle' : 'bodyStrong'} color={color} numberOfLines={onPress ? 2 : undefined}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="onSurfaceVariant" numberOfLines={3}>
+          <Text variant="secondary" color="onSurfaceVariant" numberOfLines={onPress ? 3 : undefined}>
             {subtitle}
           </Text>
         ) : null}

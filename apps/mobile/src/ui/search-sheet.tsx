@@ -51,7 +51,7 @@ function SearchableOptions(props: SearchSheetProps): ReactElement {
   return (
     <>
       <View style={styles.search}>
-        <SearchField label={searchLabel} value={query} onChange={setQuery} />
+        <SearchField label={searchLabel} initialQuery={query} onChange={setQuery} />
       </View>
       <CardList
         items={options.filter((option) => matchesName(option.searchText ?? option.title, query))}

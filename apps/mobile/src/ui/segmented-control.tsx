@@ -42,7 +42,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: RADII.chip, backgroundColor: colors.surfaceVariant },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.chip, backgroundColor: colors.surfaceVariant },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,15 +1,9 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { createRequiredContext } from '../react/create-required-context';
-import type { Replica } from '../sync/replica';
 import type { SyncEngine } from '../sync/sync-engine';
 
 export const [SyncEngineContext, useSyncEngine] = createRequiredContext<SyncEngine>('SyncEngineContext');
-
-/** Renders again when any row changes. The result is then a new object, so it works as a `useMemo` dependency. */
-export function useReplica(): Replica {
-  return useStore(useSyncEngine().replicaStore, (state) => state.replica);
-}
 
 export function useIsOnline(): boolean {
   return useStore(useSyncEngine().statusStore, (status) => status.isOnline);

@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween, type LocalDate } from '@tutor/domain';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import {
   FlatList,
   useWindowDimensions,
@@ -9,6 +9,7 @@ import {
   type ViewStyle,
   type ViewToken,
 } from 'react-native';
+import { ReplicaScope } from '../../workspace';
 
 /** The list has this many pages on each side of its anchor date. Scroll offsets lose precision in a much longer one. */
 const PAGE_RADIUS = 200;
@@ -112,9 +113,18 @@ function PageList({ date, daysPerPage, onDateChange, renderPage, anchorDate, pag
       onViewableItemsChanged={handleViewableItemsChanged}
       renderItem={({ item: pageOffset, index }) => (
         <View collapsable={false} aria-hidden={index !== pageIndex} style={pageSize}>
-          {renderPage(addDays(anchorDate, pageOffset * daysPerPage))}
+          <PageContent isVisible={index === pageIndex}>
+            {renderPage(addDays(anchorDate, pageOffset * daysPerPage))}
+          </PageContent>
         </View>
       )}
     />
   );
+}
+
+/** A neighbouring page mounts and updates at low priority, so it never delays the visible one. */
+function PageContent({ isVisible, children }: { isVisible: boolean; children: ReactElement }): ReactElement | null {
+  const isPastFirstFrame = useDeferredValue(true, false);
+  if (!isVisible && !isPastFirstFrame) return null;
+  return <ReplicaScope isVisible={isVisible}>{children}</ReplicaScope>;
 }

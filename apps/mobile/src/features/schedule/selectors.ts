@@ -1,11 +1,14 @@
 import {
+  addDays,
   buildScheduleDay,
+  DAYS_PER_WEEK,
   getDayInterval,
-  listWeekDates,
+  listZonedDays,
   type Instant,
   type LocalDate,
   type ScheduleDay,
   type Session,
+  type ZonedDay,
 } from '@tutor/domain';
 import type { Replica, RowIndex } from '../../sync/replica';
 import { listSessionsAroundInterval } from '../sessions/selectors';
@@ -30,11 +33,15 @@ export function findNextScheduledSession(replica: Replica, instant: Instant): Se
   return nextSession;
 }
 
+function buildDay(replica: Replica, day: ZonedDay): ScheduleDay {
+  return buildScheduleDay({ ...day, sessions: listSessionsAroundInterval(replica, day.interval) });
+}
+
 export function getScheduleDay(replica: Replica, date: LocalDate, timeZone: string): ScheduleDay {
-  const interval = getDayInterval(date, timeZone);
-  return buildScheduleDay({ date, interval, timeZone, sessions: listSessionsAroundInterval(replica, interval) });
+  return buildDay(replica, { date, timeZone, interval: getDayInterval(date, timeZone) });
 }
 
 export function getScheduleWeek(replica: Replica, weekStartDate: LocalDate, timeZone: string): ScheduleDay[] {
-  return listWeekDates(weekStartDate).map((date) => getScheduleDay(replica, date, timeZone));
+  const weekEndDate = addDays(weekStartDate, DAYS_PER_WEEK - 1);
+  return listZonedDays(weekStartDate, weekEndDate, timeZone).map((day) => buildDay(replica, day));
 }

@@ -1,4 +1,4 @@
-import { formatLocation, isOnlineLocation, type Session, type Student } from '@tutor/domain';
+import { formatLocation, isOnlineLocation, STATUS_LABELS, type Session, type Student } from '@tutor/domain';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -6,7 +6,7 @@ import Video from 'lucide-react-native/icons/video';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar, Button, Card, Column, createThemedStyles, Icon, RADII, Row, SPACING, Text, Touchable } from '../../ui';
-import { SESSION_STATUS_CHIPS, SessionStatusChip } from '../sessions/session-status-chip';
+import { SessionStatusChip } from '../sessions/session-status-chip';
 import { SyncMark } from '../sync-status/sync-mark';
 
 type SessionCardProps = {
@@ -32,7 +32,7 @@ export const SessionCard = memo(function SessionCard(props: SessionCardProps) {
     timeText,
     type,
     location && formatLocation(location),
-    SESSION_STATUS_CHIPS[status].label,
+    STATUS_LABELS[status],
     nextSteps && `From last time: ${nextSteps}`,
   ];
 
@@ -46,7 +46,7 @@ export const SessionCard = memo(function SessionCard(props: SessionCardProps) {
         <Row style={styles.summary}>
           <Avatar person={student} size={36} />
           <Column grow gap="xxs">
-            <Row gap="xs">
+            <Row wrap gap="xs" justify="space-between">
               <Text
                 variant="rowTitle"
                 color={isCancelled ? 'onSurfaceVariant' : 'onSurface'}
@@ -114,7 +114,7 @@ const useStyles = createThemedStyles((colors) => ({
   highlightedCard: { borderColor: colors.primary },
   content: { gap: SPACING.sm, padding: SPACING.md },
   summary: { gap: 10 },
-  name: { flex: 1, minWidth: 0 },
+  name: { maxWidth: '100%' },
   cancelledName: { textDecorationLine: 'line-through' },
   details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
   detail: { flexShrink: 1, maxWidth: '100%' },

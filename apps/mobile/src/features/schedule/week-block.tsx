@@ -1,4 +1,4 @@
-import type { ColumnPosition, ScheduleEntry } from '@tutor/domain';
+import { STATUS_LABELS, type ColumnPosition, type ScheduleEntry } from '@tutor/domain';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
@@ -12,7 +12,6 @@ import {
   useAppTheme,
 } from '../../ui';
 import { useDisplay } from '../../workspace';
-import { SESSION_STATUS_CHIPS } from '../sessions/session-status-chip';
 import { describeEntryTime, formatMinuteOfDay } from './descriptions';
 import { getRangePosition } from './week-grid-metrics';
 
@@ -30,7 +29,7 @@ export const WeekBlock = memo(function WeekBlock({ studentName, spokenDate, ...e
   const isFullWidth = columnCount === 1;
   const showsTime = isFullWidth && !entry.isContinuation && height >= 3 * LINE_HEIGHT;
   const hitSlop = Math.max(0, (MIN_TOUCH_SIZE - height) / 2);
-  const statusLabel = SESSION_STATUS_CHIPS[session.status].label;
+  const statusLabel = STATUS_LABELS[session.status];
 
   return (
     <Pressable

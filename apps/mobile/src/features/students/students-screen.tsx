@@ -59,7 +59,7 @@ export function StudentsScreen(): ReactElement {
             <SyncBanner />
             {replica.countRows('students') > 0 && (
               <>
-                <SearchField label="Search by name" value={query} onChange={setQuery} />
+                <SearchField label="Search by name" initialQuery={query} onChange={setQuery} />
                 <Row wrap role="radiogroup" aria-label="Filter by status">
                   <ChoiceChip
                     label={`Active ${active.length}`}

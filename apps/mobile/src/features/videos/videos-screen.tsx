@@ -36,7 +36,7 @@ export function VideosScreen(): ReactElement {
             <UnsavedRecordingBanners />
             {hasVideos && (
               <>
-                <SearchField label="Search by student" value={query} onChange={setQuery} />
+                <SearchField label="Search by student" initialQuery={query} onChange={setQuery} />
                 <Row wrap>
                   <ChoiceChip label="By date" selected={order === 'date'} onPress={() => setOrder('date')} />
                   <ChoiceChip label="By student" selected={order === 'student'} onPress={() => setOrder('student')} />
