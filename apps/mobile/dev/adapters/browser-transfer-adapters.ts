@@ -25,6 +25,8 @@ const filePicker: FilePicker = {
 };
 
 const fileSharer: FileSharer = {
+  // A browser download leaves no copy in the app.
+  deleteSharedCopy: () => undefined,
   async shareFile({ uri, fileName }) {
     const response = await fetch(uri);
     if (!response.ok) throw new Error(`The download received status ${response.status}`);

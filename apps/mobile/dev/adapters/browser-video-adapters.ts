@@ -32,6 +32,8 @@ function createImageCache(files: VideoFiles): ImageCache {
     findImageUri: async (cacheKey) =>
       (await files.getFileSizeBytes(cacheKey)) > 0 ? files.getFileUri(cacheKey) : null,
     saveImage: files.importFile,
+    // The preview's images share a store with its unsent videos, which must stay.
+    clearImages: () => Promise.resolve(),
   };
 }
 

@@ -53,6 +53,19 @@ test('keeps the refresh token out of the plain storage', () => {
   expect([...adapters.storage.entries.values()].join()).not.toContain(client.refreshToken);
 });
 
+test('stores the replica', async () => {
+  expect(await listReplicaKeys()).toContain(`account:${client.professionalId}:replica:students`);
+});
+
+test('opens the account at the next check after the keychain fails at launch', async () => {
+  jest.spyOn(adapters.secureStorage, 'getItem').mockRejectedValueOnce(new Error('Keychain unavailable'));
+  await restartApp();
+
+  await accountManager.checkWithServer();
+
+  expect(getAccount().professional.status).toBe('approved');
+});
+
 test('opens on the cached status without a connection', async () => {
   adapters.network.setConnected(false);
 
@@ -160,6 +173,19 @@ describe('sign-out', () => {
     expect(await listReplicaKeys()).toEqual([]);
   });
 
+  test('erases the replica at the next launch after a failed erasure', async () => {
+    const removeKeys = adapters.storage.multiRemove.bind(adapters.storage);
+    jest
+      .spyOn(adapters.storage, 'multiRemove')
+      .mockImplementationOnce(removeKeys)
+      .mockRejectedValueOnce(new Error('Storage write failed'));
+    await accountManager.signOut();
+
+    await restartApp();
+
+    expect(await listReplicaKeys()).toEqual([]);
+  });
+
   test('revokes the token when the connection returns, also after a restart', async () => {
     adapters.network.setConnected(false);
     await accountManager.signOut();
@@ -180,4 +206,14 @@ describe('sign-out', () => {
 
     expect(await fetchRows(otherClient, 'students')).toEqual([]);
   });
+});
+
+test('revokes a token that the keychain kept through an uninstall', async () => {
+  await accountManager.closeAccount();
+  adapters.storage.entries.clear();
+
+  await accountManager.restoreAccount();
+  await accountManager.checkWithServer();
+
+  expect((await client.post('/v1/auth/refresh', { refreshToken: client.refreshToken })).status).toBe(401);
 });

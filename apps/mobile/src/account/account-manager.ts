@@ -5,7 +5,7 @@ import type { CoreAdapters } from '../adapters/core/core-adapters';
 import { createAccountClient, type AccountClient } from '../api/account-client';
 import { createHttpClient, type HttpClient } from '../api/http-client';
 import type { MutationDefinition } from '../sync/mutation';
-import { eraseReplica } from '../sync/replica-cache';
+import { eraseReplicas } from '../sync/replica-cache';
 import { startSyncEngine, type SyncEngine } from '../sync/sync-engine';
 import { resolveTimeZone } from './resolve-time-zone';
 import { AccountStorage, type StoredAccount } from './account-storage';
@@ -28,24 +28,34 @@ export class AccountManager {
   private readonly adapters: CoreAdapters;
   private readonly definitions: readonly MutationDefinition<unknown>[];
   private readonly accountStorage: AccountStorage;
+  private readonly eraseCachedFiles?: () => Promise<unknown>;
   private readonly runSerially = pLimit(1);
+  private hasRestoreFailed = false;
 
-  constructor(adapters: CoreAdapters, definitions: readonly MutationDefinition<unknown>[]) {
+  constructor(
+    adapters: CoreAdapters,
+    definitions: readonly MutationDefinition<unknown>[],
+    eraseCachedFiles?: () => Promise<unknown>,
+  ) {
     this.adapters = adapters;
     this.definitions = definitions;
+    this.eraseCachedFiles = eraseCachedFiles;
     this.accountStorage = new AccountStorage(adapters);
     this.httpClient = createHttpClient(adapters.apiUrl, adapters.network);
   }
 
-  /** Opens the stored account with its cached status, without a request. */
+  /** Opens the stored account with its cached status, without a request. After a failure the next check retries. */
   restoreAccount(): Promise<void> {
     return this.runSerially(async () => {
+      this.hasRestoreFailed = false;
+      if (this.authStore.getState().account) return;
       try {
         const storedAccount = await this.accountStorage.loadAccount();
-        if (storedAccount) await this.openAccount(storedAccount);
-      } finally {
-        this.authStore.setState({ isRestoring: false });
+        await (storedAccount ? this.openAccount(storedAccount) : this.completeSignOut());
+      } catch {
+        this.hasRestoreFailed = true;
       }
+      this.authStore.setState({ isRestoring: false });
     });
   }
 
@@ -70,17 +80,18 @@ export class AccountManager {
 
   /** Erases the replica and keeps the account's unsent work. Offline, the token is revoked at the next check. */
   async signOut(client = this.authStore.getState().account?.client): Promise<void> {
-    await this.runForClient(client, async ({ professional, syncEngine }) => {
+    await this.runForClient(client, async ({ syncEngine }) => {
       await this.accountStorage.clearAccount();
       syncEngine?.stopEngine();
       this.authStore.setState({ account: null });
-      await eraseReplica(this.adapters.storage, professional.id);
+      await this.eraseServerData();
     });
     void this.checkWithServer();
   }
 
   /** Checks the status, syncs and revokes signed-out tokens. Never rejects: the next call repeats what failed. */
   async checkWithServer(): Promise<void> {
+    if (this.hasRestoreFailed) await this.restoreAccount();
     await Promise.allSettled([this.refreshAccount(), this.revokeSignedOutTokens()]);
   }
 
@@ -94,6 +105,17 @@ export class AccountManager {
   /** An approved account receives its profile and status with the pull. */
   private refreshAccount(): Promise<void> {
     return this.authStore.getState().account?.syncEngine?.runSync() ?? this.reloadProfessional();
+  }
+
+  /** Removes what an interrupted sign-out left in storage, or an uninstall in the iOS keychain. */
+  private async completeSignOut(): Promise<void> {
+    await this.accountStorage.clearAccount();
+    await this.eraseServerData();
+  }
+
+  /** Erases this phone's copies. Never rejects: every launch without an approved account repeats it. */
+  private async eraseServerData(): Promise<void> {
+    await Promise.allSettled([eraseReplicas(this.adapters.storage), this.eraseCachedFiles?.()]);
   }
 
   private async revokeSignedOutTokens(): Promise<void> {
@@ -138,7 +160,7 @@ export class AccountManager {
     } else {
       runningEngine?.stopEngine();
       this.authStore.setState({ account: { professional, timeZone, client, syncEngine: null } });
-      await eraseReplica(this.adapters.storage, professional.id);
+      await this.eraseServerData();
     }
   }
 

@@ -1,4 +1,4 @@
-import { DomainError, type RowChange, type TableName } from '@tutor/domain';
+import type { RowChange, TableName } from '@tutor/domain';
 import type { MutationContext, MutationDefinition, PendingMutation } from './mutation';
 import type { Replica } from './replica';
 import type { Overlay } from './replica-view';
@@ -40,20 +40,22 @@ function assertReferencesExist(
   }
 }
 
-/** An entry that no longer applies changes nothing in the view. The server's answer decides what happens to it. */
+/**
+ * An entry that cannot be applied changes nothing in the view, and the server's answer decides what happens to it.
+ * The overlay never throws: the entry is stored, so the error would block every launch.
+ */
 export function createOverlay(
   mutation: PendingMutation,
-  definition: MutationDefinition<unknown>,
+  getDefinition: (mutation: PendingMutation) => MutationDefinition<unknown>,
   timeZone: string,
 ): Overlay {
   return {
     id: mutation.id,
     getChanges(replica) {
       try {
-        return computeChanges(definition, mutation.input, { replica, now: mutation.editedAt, timeZone });
-      } catch (error) {
-        if (error instanceof DomainError) return [];
-        throw error;
+        return computeChanges(getDefinition(mutation), mutation.input, { replica, now: mutation.editedAt, timeZone });
+      } catch {
+        return [];
       }
     },
   };

@@ -3,7 +3,7 @@ import type { Clock } from '../adapters/core/core-adapters';
 import type { MutationDefinition, PendingMutation } from './mutation';
 import { computeChanges } from './mutation-changes';
 import type { MutationQueue } from './mutation-queue';
-import { appendMutation, removeMutation, removeNotice } from './queue-transitions';
+import { appendMutations, removeMutation, removeNotice } from './queue-transitions';
 import type { Replica } from './replica';
 
 const MAX_PREVIEW_CHANGE_COUNT = 3;
@@ -43,9 +43,14 @@ export function createMutationWriter(options: MutationWriterOptions): MutationWr
       await queue.updateState((state) => {
         const context = { replica: getReplica(), now: clock.getNow(), timeZone: getTimeZone() };
         const changes = computeChanges(definition, input, context);
-        if (changes.length === 0) return replacedId ? removeMutation(state, replacedId) : state;
-        const mutation = { id: generateId(), type: definition.type, input, ...summarizeChanges(changes) };
-        return appendMutation(state, { ...mutation, ...createAttemptFields() }, replacedId);
+        if (changes.length === 0) return replacedId ? appendMutations(state, [], replacedId) : state;
+        const mutation = {
+          id: generateId(),
+          type: definition.type,
+          input,
+          ...summarizeChanges(changes, context.replica),
+        };
+        return appendMutations(state, [{ ...mutation, ...createAttemptFields() }], replacedId);
       });
       onQueued();
     },
@@ -58,7 +63,7 @@ export function createMutationWriter(options: MutationWriterOptions): MutationWr
           error.code === 'session_overlap'
             ? confirmOverlaps(mutation.input, error.details.sessionIds as string[])
             : mutation.input;
-        return appendMutation(state, { ...mutation, input, ...createAttemptFields() }, id);
+        return appendMutations(state, [{ ...mutation, input, ...createAttemptFields() }], id);
       });
       onQueued();
     },
@@ -69,13 +74,24 @@ export function createMutationWriter(options: MutationWriterOptions): MutationWr
 
 function summarizeChanges(
   changes: readonly RowChange[],
+  replica: Replica,
 ): Pick<PendingMutation, 'createdRowIds' | 'editedRowIds' | 'preview'> {
   const edits = changes.filter((change) => change.type !== 'update' || !change.isSideEffect);
   return {
     createdRowIds: changes.flatMap((change) => (change.type === 'insert' ? [change.row.id] : [])),
     editedRowIds: edits.map(getChangedRowId),
-    preview: { changes: edits.slice(0, MAX_PREVIEW_CHANGE_COUNT), changeCount: edits.length },
+    preview: createPreview(edits, replica),
   };
+}
+
+/** Leaves out the rows that an insert replaces and the child rows that are deleted before their parent. */
+function createPreview(edits: readonly RowChange[], replica: Replica): PendingMutation['preview'] {
+  const mainEdit = edits.find(({ type }) => type === 'insert') ?? edits.at(-1);
+  const mainEdits = edits.filter(({ type, table }) => type === mainEdit?.type && table === mainEdit.table);
+  const changes = mainEdits
+    .slice(0, MAX_PREVIEW_CHANGE_COUNT)
+    .map((change) => ({ ...change, previousRow: replica.findRow(change.table, getChangedRowId(change)) }));
+  return { changes, changeCount: mainEdits.length };
 }
 
 function confirmOverlaps(input: unknown, sessionIds: readonly string[]): object {

@@ -1,4 +1,4 @@
-import type { ErrorBody, Instant, OverwrittenEdit, RowChange } from '@tutor/domain';
+import type { ErrorBody, Instant, OverwrittenEdit, Row, RowChange } from '@tutor/domain';
 import type { ApiRequest } from '../api/http-client';
 import type { Replica } from './replica';
 
@@ -8,6 +8,8 @@ export type MutationContext = { replica: Replica; now: Instant; timeZone: string
 export type MutationDefinition<Input> = {
   /** Stored with each queue entry, so a released `type` and its input can change only with a queue migration. */
   type: string;
+  /** Another type that the same editor saves. An entry of this type can replace a rejected entry of that type. */
+  alternativeType?: string;
   /** Names the edit to the user, such as "New session". */
   label: string;
   getRequest(input: Input): Pick<ApiRequest, 'method' | 'path' | 'body'>;
@@ -16,6 +18,9 @@ export type MutationDefinition<Input> = {
   /** The editor in which the user can correct a rejected input. It reads the input with `useRejectedInput`. */
   getEditorPath?(input: Input): string;
 };
+
+/** `previousRow` names the edited row after the replica no longer has it. */
+export type PreviewChange = RowChange & { previousRow: Row | null };
 
 export type PendingMutation = {
   /** Also the request's `Idempotency-Key`. */
@@ -28,7 +33,7 @@ export type PendingMutation = {
   /** The rows that the user created, edited or deleted, without side effects. */
   editedRowIds: string[];
   /** The first changes as they were when the user saved, for showing the edit's content. */
-  preview: { changes: RowChange[]; changeCount: number };
+  preview: { changes: PreviewChange[]; changeCount: number };
   serverErrorCount: number;
   /** The version at which the server committed the entry. It stays queued until the stored replica reaches it. */
   confirmedVersion: number | null;

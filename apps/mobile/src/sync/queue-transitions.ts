@@ -7,12 +7,20 @@ export function listUnsentMutations(state: QueueState): PendingMutation[] {
   return state.pendingMutations.filter(({ confirmedVersion }) => confirmedVersion === null);
 }
 
-/** When `mutation` replaces a rejected entry, that entry's dependents follow it back into the queue. */
-export function appendMutation(state: QueueState, mutation: PendingMutation, replacedId?: string): QueueState {
+export function hasConfirmedMutation(state: QueueState): boolean {
+  return state.pendingMutations.some(({ confirmedVersion }) => confirmedVersion !== null);
+}
+
+/** When `mutations` replace a rejected entry, that entry's dependents follow them back into the queue. */
+export function appendMutations(
+  state: QueueState,
+  mutations: readonly PendingMutation[],
+  replacedId?: string,
+): QueueState {
   const replaced = state.rejectedMutations.find((rejected) => rejected.mutation.id === replacedId);
   return {
     ...state,
-    pendingMutations: [...state.pendingMutations, mutation, ...(replaced?.dependents ?? [])],
+    pendingMutations: [...state.pendingMutations, ...mutations, ...(replaced?.dependents ?? [])],
     rejectedMutations: state.rejectedMutations.filter((rejected) => rejected !== replaced),
   };
 }
@@ -28,7 +36,10 @@ export function confirmMutation(state: QueueState, mutation: PendingMutation, re
   if (!overwrittenEdits) return nextState;
   return {
     ...nextState,
-    notices: [...state.notices, { id: mutation.id, type: 'overwritten', mutation, overwrittenEdits }],
+    notices: [
+      ...removeNotice(state, mutation.id).notices,
+      { id: mutation.id, type: 'overwritten', mutation, overwrittenEdits },
+    ],
   };
 }
 
@@ -46,7 +57,7 @@ export function rejectMutation(state: QueueState, mutation: PendingMutation, err
   const pendingMutations: PendingMutation[] = [];
   const dependents: PendingMutation[] = [];
   for (const entry of state.pendingMutations.filter(({ id }) => id !== mutation.id)) {
-    if (listReferencedIds(entry).some((id) => missingRowIds.has(id))) {
+    if (entry.confirmedVersion === null && listReferencedIds(entry).some((id) => missingRowIds.has(id))) {
       dependents.push(entry);
       for (const id of entry.createdRowIds) missingRowIds.add(id);
     } else {

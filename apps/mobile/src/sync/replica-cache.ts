@@ -12,6 +12,7 @@ import { getAccountStorageKey } from './storage-keys';
 
 /** Increase this when a row type changes. The stored replica is then discarded and pulled again. */
 const REPLICA_FORMAT_VERSION = '1';
+const REPLICA_KEY_PREFIX = 'replica:';
 const MAX_JOURNAL_ROW_COUNT = 200;
 
 /** The sync position, and the pages pulled since the tables were last saved. */
@@ -21,11 +22,12 @@ type QueryName = TableName | 'journal';
 const EMPTY_JOURNAL: Journal = { cursor: '', version: 0, pages: [] };
 
 function getReplicaKey(professionalId: string, name: QueryName): string {
-  return getAccountStorageKey(professionalId, `replica:${name}`);
+  return getAccountStorageKey(professionalId, `${REPLICA_KEY_PREFIX}${name}`);
 }
 
-export function eraseReplica(storage: KeyValueStorage, professionalId: string): Promise<void> {
-  return storage.multiRemove([...TABLE_NAMES, 'journal' as const].map((name) => getReplicaKey(professionalId, name)));
+/** Erases the replica of every account, so it also completes an earlier erasure that was interrupted. */
+export async function eraseReplicas(storage: KeyValueStorage): Promise<void> {
+  await storage.multiRemove((await storage.getAllKeys()).filter((key) => key.includes(`:${REPLICA_KEY_PREFIX}`)));
 }
 
 /**
@@ -105,7 +107,8 @@ export class ReplicaCache {
     return createAsyncStoragePersister({
       key: getReplicaKey(this.professionalId, name),
       storage: {
-        getItem: (key) => this.storage.getItem(key),
+        // The persister deletes a value whose read rejects, although the next launch may be able to read it.
+        getItem: (key) => this.storage.getItem(key).catch(() => null),
         setItem: (key, value) => writtenEntries.push([key, value]),
         removeItem: (key) => this.storage.multiRemove([key]),
       },

@@ -35,6 +35,20 @@ function createErrorResponse(status) {
   );
 }
 
+function rotateSyncEpoch({ professionalId }) {
+  return server.call(
+    'runSql',
+    `update professionals set sync_epoch = gen_random_uuid() where id = '${professionalId}'`,
+  );
+}
+
+async function restartWithUnreadableKey(phone, keySuffix) {
+  const getItem = phone.storage.getItem.bind(phone.storage);
+  phone.storage.getItem = (key) => (key.endsWith(keySuffix) ? Promise.reject(new Error('Read failed')) : getItem(key));
+  await phone.restartApp();
+  phone.storage.getItem = getItem;
+}
+
 async function attemptSyncRepeatedly(phone, attemptCount) {
   for (let index = 0; index < attemptCount; index += 1) await phone.attemptSync();
 }
@@ -181,6 +195,16 @@ test('retrying an overlap confirms it and sends the dependents', async () => {
   expect(await fetchRow(client, 'sessions', session.id)).toMatchObject({ status: 'completed' });
 });
 
+test('a correction that changes nothing still queues the dependents', async () => {
+  const { phone } = await arrangeRejectedBooking();
+  const [{ mutation }] = phone.getQueueState().rejectedMutations;
+  phone.network.setConnected(false);
+
+  await phone.getEngine().enqueueMutation(createSessionMutation, phone.listRows('sessions')[0], mutation.id);
+
+  expect(phone.getQueueState().pendingMutations).toMatchObject([{ type: 'session.setStatus' }]);
+});
+
 test('an edit that loses a conflict keeps its content', async () => {
   const phone = await arrangeConflict('2027-01-12T08:04:00Z');
 
@@ -204,10 +228,7 @@ test('a new sync epoch reloads the replica, keeps the queue and leaves a notice'
   phone.network.setConnected(false);
   await enqueueStudent(phone, 'Unsent');
   await server.call('runSql', `delete from students where id = '${lostStudent.id}'`);
-  await server.call(
-    'runSql',
-    `update professionals set sync_epoch = gen_random_uuid() where id = '${client.professionalId}'`,
-  );
+  await rotateSyncEpoch(client);
 
   phone.network.setConnected(true);
   await attemptSyncRepeatedly(phone, 2);
@@ -228,4 +249,65 @@ test('a replica with a missing table is pulled again', async () => {
   await phone.attemptSync();
 
   expect(phone.listRows('students')).toHaveLength(1);
+});
+
+test('an entry that is resent after a restore does not overwrite a later entry', async () => {
+  const client = await server.createClient();
+  const { id } = await createStudent(client);
+  const phone = await startPhone(client);
+  phone.network.interceptRequest = (sendRequest, { method }) =>
+    method === 'GET' ? Promise.reject(new Error('Request lost')) : sendRequest();
+  await phone.enqueueMutation(updateStudentMutation, { id, level: 'Beginner' });
+  await phone.attemptSync();
+  phone.network.setConnected(false);
+  await phone.enqueueMutation(updateStudentMutation, { id, level: 'Advanced' });
+  await server.call('runSql', `delete from idempotency_keys where professional_id = '${client.professionalId}'`);
+  await rotateSyncEpoch(client);
+
+  phone.network.interceptRequest = (sendRequest) => sendRequest();
+  phone.network.setConnected(true);
+  await attemptSyncRepeatedly(phone, 2);
+
+  expect(await fetchRow(client, 'students', id)).toMatchObject({ level: 'Advanced' });
+});
+
+test('a queue that is unreadable at launch is sent by the next cycle', async () => {
+  const client = await server.createClient();
+  const phone = await startPhone(client);
+  phone.network.setConnected(false);
+  await enqueueStudent(phone);
+  await restartWithUnreadableKey(phone, 'mutation-queue');
+
+  phone.network.setConnected(true);
+  await phone.attemptSync();
+
+  expect(await fetchRows(client, 'students')).toHaveLength(1);
+});
+
+test('a table that is unreadable at one launch is restored at the next', async () => {
+  const client = await server.createClient();
+  await createStudent(client);
+  const phone = await startPhone(client);
+  phone.network.setConnected(false);
+  await restartWithUnreadableKey(phone, 'replica:students');
+
+  await phone.restartApp();
+
+  expect(phone.listRows('students')).toHaveLength(1);
+});
+
+test('an entry whose transition throws at launch is still sent', async () => {
+  const client = await server.createClient();
+  const phone = await startPhone(client);
+  phone.network.setConnected(false);
+  await enqueueStudent(phone);
+  jest.spyOn(createStudentMutation, 'getChanges').mockImplementation(() => {
+    throw new TypeError('Transition failed');
+  });
+
+  await phone.restartApp();
+  phone.network.setConnected(true);
+  await phone.attemptSync();
+
+  expect(await fetchRows(client, 'students')).toHaveLength(1);
 });

@@ -9,7 +9,12 @@ import { createOverlay } from './mutation-changes';
 import { createMutationQueue } from './mutation-queue';
 import { createMutationWriter, type MutationWriter } from './mutation-writer';
 import { sendQueuedMutations } from './queue-sender';
-import { isIncludedInVersion, listUnsentMutations, removeIncludedMutations } from './queue-transitions';
+import {
+  hasConfirmedMutation,
+  isIncludedInVersion,
+  listUnsentMutations,
+  removeIncludedMutations,
+} from './queue-transitions';
 import type { Replica } from './replica';
 import { ReplicaCache } from './replica-cache';
 import { pullReplica, restoreReplica } from './replica-loader';
@@ -18,10 +23,12 @@ import { createSyncScheduler, type SyncScheduler } from './sync-scheduler';
 import { createSyncSocket } from './sync-socket';
 
 export type SyncStatus = {
-  /** `schedule`: only the schedule's tables are restored. `firstSync`: nothing is stored and no pull has finished. */
+  /** `schedule`: only the schedule's tables are restored. `firstSync`: nothing was restored or pulled yet. */
   loadPhase: 'restoring' | 'firstSync' | 'schedule' | 'complete';
   /** False when the device has no connection or the last cycle could not reach the server. */
   isOnline: boolean;
+  /** True when the last cycle failed for any reason, such as a server error or unreadable storage. */
+  hasFailed: boolean;
 };
 
 export type SyncEngine = MutationWriter &
@@ -49,10 +56,11 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   const cache = new ReplicaCache(storage, professionalId);
   const view = new ReplicaView();
   const queue = createMutationQueue(storage, professionalId);
-  const statusStore = createStore<SyncStatus>(() => ({ loadPhase: 'restoring', isOnline: true }));
+  const statusStore = createStore<SyncStatus>(() => ({ loadPhase: 'restoring', isOnline: true, hasFailed: false }));
   const loaderOptions = { cache, view, queue, client, listOverlays };
   const { runSync, requestSync, stopScheduling } = createSyncScheduler(runCycle);
   const socket = createSyncSocket({ ...adapters, requestSync, onVersion: handleServerVersion });
+  let isStorageRead = false;
 
   function getReplicaVersion(): number {
     return cache.getJournal().version;
@@ -68,7 +76,7 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     return queue.store
       .getState()
       .pendingMutations.filter((mutation) => !isIncludedInVersion(mutation, getReplicaVersion()))
-      .map((mutation) => createOverlay(mutation, getDefinition(mutation), getTimeZone()));
+      .map((mutation) => createOverlay(mutation, getDefinition, getTimeZone()));
   }
 
   function handleServerVersion(version: number): void {
@@ -78,6 +86,7 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   async function restoreStoredState(): Promise<void> {
     await queue.loadState();
     const isRestored = await restoreReplica(loaderOptions, () => statusStore.setState({ loadPhase: 'schedule' }));
+    isStorageRead = true;
     statusStore.setState({ loadPhase: isRestored ? 'complete' : 'firstSync' });
   }
 
@@ -90,6 +99,8 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   }
 
   async function sendAndPull(): Promise<void> {
+    // A database restore can lose an entry confirmed in an earlier cycle, which must then be resent before later ones.
+    if (hasConfirmedMutation(queue.store.getState())) await pullReplica(loaderOptions);
     try {
       await sendQueuedMutations({
         queue,
@@ -105,15 +116,24 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     await pullAndSave();
   }
 
+  function reportFailure(error: unknown): void {
+    const isUnreachable = error instanceof NetworkError || hasErrorCode(error, 'unavailable');
+    statusStore.setState(({ loadPhase, isOnline }) => ({
+      loadPhase: loadPhase === 'restoring' ? 'firstSync' : loadPhase,
+      isOnline: isOnline && !isUnreachable,
+      hasFailed: true,
+    }));
+  }
+
   async function runCycle(): Promise<void> {
-    if (statusStore.getState().loadPhase === 'restoring') await restoreStoredState();
     try {
+      if (!isStorageRead) await restoreStoredState();
       await sendAndPull();
     } catch (error) {
-      if (error instanceof NetworkError || hasErrorCode(error, 'unavailable'))
-        statusStore.setState({ isOnline: false });
+      reportFailure(error);
       throw error;
     }
+    statusStore.setState({ hasFailed: false });
     // A pull that finds a restored database marks confirmed entries as unsent.
     if (listUnsentMutations(queue.store.getState()).length > 0) requestSync();
   }

@@ -61,6 +61,7 @@ export function createFakeVideoAdapters() {
     imageCache: {
       findImageUri: async (cacheKey) => (cachedImageKeys.has(cacheKey) ? `file:///images/${cacheKey}` : null),
       saveImage: async (_uri, cacheKey) => void cachedImageKeys.add(cacheKey),
+      clearImages: async () => cachedImageKeys.clear(),
     },
     videoDecoder: {
       readDurationS: jest.fn().mockResolvedValue(30),

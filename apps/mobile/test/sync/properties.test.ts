@@ -10,17 +10,25 @@ const SEED = Number(process.env.FAULT_SEED ?? 1);
 
 const server = setUpSyncServer();
 
-function assertProperty(checkOutcome) {
+/** Also fails when the runs committed or rejected no edit, because a property could then hold trivially. */
+async function assertProperty(checkOutcome) {
+  let savedCount = 0;
+  let rejectedCount = 0;
   const property = fc.asyncProperty(createOperationsArbitrary(OPERATIONS_PER_RUN), async (operations) => {
     const client = await server.createClient();
-    await checkOutcome({ client, ...(await runSimulation(client, operations)) });
+    const outcome = await runSimulation(client, operations);
+    savedCount += outcome.savedMutationIds.length;
+    rejectedCount += outcome.phoneStates.flatMap(listShownMutationIds).length;
+    await checkOutcome({ client, ...outcome });
   });
-  return fc.assert(property, {
+  await fc.assert(property, {
     seed: SEED,
     numRuns: OPERATION_COUNT / OPERATIONS_PER_RUN,
     unbiased: true,
     endOnFailure: true,
   });
+  expect(rejectedCount).toBeGreaterThan(0);
+  expect(savedCount).toBeGreaterThan(rejectedCount);
 }
 
 function sortRows(rows) {

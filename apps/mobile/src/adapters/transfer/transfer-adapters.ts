@@ -21,6 +21,8 @@ export type SharedFile = { uri: string; fileName: string; mimeType: string };
 export type FileSharer = {
   /** Copies or downloads the file without holding it in memory, then opens the share sheet. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copy that the last `shareFile` left in the cache. */
+  deleteSharedCopy(): void;
 };
 
 export type TransferAdapters = { contactPicker: ContactPicker; filePicker: FilePicker; fileSharer: FileSharer };

@@ -12,6 +12,7 @@ const imageCache: ImageCache = {
     return filePath ? `file://${filePath}` : null;
   },
   saveImage: (uri, cacheKey) => Image.writeToCacheAsync(uri, cacheKey),
+  clearImages: () => Image.clearDiskCache(),
 };
 
 export function createNativeVideoAdapters(): VideoAdapters {

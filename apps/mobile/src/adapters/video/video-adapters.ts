@@ -24,6 +24,7 @@ export type VideoDecoder = {
 export type ImageCache = {
   findImageUri(cacheKey: string): Promise<string | null>;
   saveImage(uri: string, cacheKey: string): Promise<void>;
+  clearImages(): Promise<unknown>;
 };
 
 export type VideoClip = VideoMeasurements & { uri: string };
@@ -59,6 +60,7 @@ export type CameraPosition = 'back' | 'front';
 export type CameraViewProps = {
   position: CameraPosition;
   hasAudio: boolean;
+  /** Called again when the camera recovers after `onError`. */
   onReady: (recorder: VideoRecorder) => void;
   onError: () => void;
 };

@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { LIMITS, SIGN_UP_CODE_LENGTH, SIGN_UP_CODE_LIFETIME_MIN, type AuthTokens } from '@tutor/domain';
+import { LIMITS, SIGN_UP_CODE_LENGTH, SIGN_UP_CODE_LIFETIME_MIN } from '@tutor/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactElement } from 'react';
@@ -13,7 +13,7 @@ import { Button, Screen, ScreenHeader, useOverlays } from '../../ui';
 import { AuthSubmitButton } from './auth-submit-button';
 import { usePasswordFieldProps } from './credential-field-props';
 import { describeError } from './describe-error';
-import { requestSignUpCode } from './requests';
+import { requestSignUp, requestSignUpCode } from './requests';
 import { applicationSchema } from './schemas';
 import { ScreenIntroduction } from './screen-introduction';
 
@@ -36,9 +36,9 @@ function ApplicationForm({ email }: { email: string }): ReactElement {
     describeError,
     async onSubmit(values) {
       const timezone = resolveTimeZone(device.getRegionalSettings().timeZone);
-      const request = { method: 'POST', path: '/v1/auth/sign-up', body: { ...values, email, timezone } } as const;
+      const application = { ...values, email, timezone };
       try {
-        return await accountManager.signIn(await accountManager.httpClient.sendRequest<AuthTokens>(request));
+        return await accountManager.signIn(await requestSignUp(accountManager.httpClient, application));
       } catch (error) {
         if (!hasErrorCode(error, 'invalid_code')) throw error;
         form.setError('code', { message: 'This code is incorrect or has expired' }, { shouldFocus: true });

@@ -1,5 +1,4 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import type { AuthTokens } from '@tutor/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,6 +10,7 @@ import { AuthSubmitButton } from './auth-submit-button';
 import { BrandHeader } from './brand-header';
 import { EMAIL_FIELD_PROPS, usePasswordFieldProps } from './credential-field-props';
 import { describeError } from './describe-error';
+import { requestSignIn } from './requests';
 import { signInSchema } from './schemas';
 import { SignInIllustration } from './sign-in-illustration';
 
@@ -21,9 +21,8 @@ export function SignInScreen(): ReactElement {
   const submission = useFormSubmission({
     form,
     describeError,
-    async onSubmit(body) {
-      const request = { method: 'POST', path: '/v1/auth/sign-in', body } as const;
-      await accountManager.signIn(await accountManager.httpClient.sendRequest<AuthTokens>(request));
+    async onSubmit(credentials) {
+      await accountManager.signIn(await requestSignIn(accountManager.httpClient, credentials));
     },
   });
 

@@ -109,6 +109,21 @@ describe('applying', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent('This code is incorrect or has expired');
   });
 
+  test('signs in when the response to an earlier attempt was lost', async () => {
+    const code = await fetchCode();
+    await phone.client.post('/v1/auth/sign-up', {
+      email,
+      code,
+      name: 'Elena Rossi',
+      password: 'a long password',
+      timezone: 'UTC',
+    });
+
+    await submitApplication(code);
+
+    expect(await screen.findByText('Your account is under review')).toBeOnTheScreen();
+  });
+
   test('accepts a resent code', async () => {
     await pressButton('Resend');
     await screen.findByText('A new code is on its way');

@@ -69,3 +69,23 @@ test('leaves nothing of the account on the phone after Discard', async () => {
     expect([...adapters.storage.entries.keys(), ...adapters.videoFiles.bytesByName.keys()]).toEqual(['client-id']),
   );
 });
+
+describe('cached files', () => {
+  let signedOutPhone;
+
+  beforeEach(async () => {
+    signedOutPhone = await app.createPhone();
+    await signedOutPhone.adapters.imageCache.saveImage('file:///frame.jpg', 'thumbnail');
+    await signedOutPhone.launchApp('/more');
+    await signedOutPhone.client.post('/v1/auth/sign-out', { refreshToken: signedOutPhone.account.refreshToken });
+    await screen.findByRole('button', { name: 'Sign in' });
+  });
+
+  test('sign-out clears the thumbnails', async () => {
+    expect(await signedOutPhone.adapters.imageCache.findImageUri('thumbnail')).toBeNull();
+  });
+
+  test('sign-out deletes the last shared file', () => {
+    expect(signedOutPhone.adapters.fileSharer.deleteSharedCopy).toHaveBeenCalled();
+  });
+});

@@ -1,15 +1,18 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { useAccountManager } from '../../account/account-context';
 import { Button, EmptyState, Screen, Skeleton, TabHeader } from '../../ui';
-import { useIsOnline, usePullToRefresh } from '../../workspace';
+import { usePullToRefresh, useSyncEngine } from '../../workspace';
 
-/** Shown in place of every data screen until the account's rows have reached this phone once. */
+/** Shown in place of every data screen until the account's rows are restored or pulled. */
 export function FirstSyncScreen(): ReactElement {
   const accountManager = useAccountManager();
   const { refreshing, onRefresh } = usePullToRefresh();
+  const { isOnline, hasFailed } = useStore(useSyncEngine().statusStore);
 
-  if (useIsOnline()) {
+  if (isOnline && !hasFailed) {
     return (
       <Screen header={<TabHeader title="Getting ready" />}>
         <Skeleton rowCount={7} />
@@ -26,10 +29,14 @@ export function FirstSyncScreen(): ReactElement {
       }
     >
       <EmptyState
-        icon={CloudOff}
-        tone="neutral"
+        icon={isOnline ? TriangleAlert : CloudOff}
+        tone={isOnline ? 'error' : 'neutral'}
         title="Can't load your schedule"
-        message="Connect once to download it. After that, the app works without a signal."
+        message={
+          isOnline
+            ? 'Something went wrong. Try again in a moment.'
+            : 'Connect once to download it. After that, the app works without a signal.'
+        }
       />
     </Screen>
   );

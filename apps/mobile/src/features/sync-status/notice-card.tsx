@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { SyncNotice } from '../../sync/mutation';
 import { Banner, Button, Card, Divider, Text, useOverlays } from '../../ui';
 import { useDisplay, useReplica, useSyncEngine } from '../../workspace';
-import { describeFields } from './describe-change';
+import { describeOverwrittenEdit } from './describe-change';
 import { FieldList, MutationContent } from './mutation-content';
 
 export function NoticeCard({ notice }: { notice: SyncNotice }): ReactElement {
@@ -29,8 +29,8 @@ export function NoticeCard({ notice }: { notice: SyncNotice }): ReactElement {
           <MutationContent mutation={notice.mutation} />
           <Divider />
           <Text variant="label">It replaced</Text>
-          {notice.overwrittenEdits.map(({ id, overwrittenFields }) => (
-            <FieldList key={id} fields={describeFields(overwrittenFields, context)} />
+          {notice.overwrittenEdits.map((edit) => (
+            <FieldList key={edit.id} fields={describeOverwrittenEdit(edit, context)} />
           ))}
         </>
       )}

@@ -7,7 +7,7 @@ import type { RejectedMutation } from '../../sync/mutation';
 import { Banner, Button, Card, Divider, Row, StatusChip, useOverlays } from '../../ui';
 import { useDisplay, useReplica, useSyncEngine } from '../../workspace';
 import { MUTATION_DEFINITIONS } from '../mutation-definitions';
-import type { DescriptionContext } from './describe-change';
+import type { DescriptionContext } from './field-formats';
 import { MutationContent } from './mutation-content';
 
 const RETRY_LABELS: Readonly<Record<string, string>> = {

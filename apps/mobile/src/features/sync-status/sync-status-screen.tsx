@@ -1,17 +1,20 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { listUnsentMutations } from '../../sync/queue-transitions';
+import type { SyncStatus } from '../../sync/sync-engine';
 import { Banner, Card, CardList, EmptyState, Screen, ScreenHeader, StatusChip } from '../../ui';
-import { useIsOnline, usePullToRefresh, useSyncEngine } from '../../workspace';
+import { usePullToRefresh, useSyncEngine } from '../../workspace';
 import { MutationContent } from './mutation-content';
 import { NoticeCard } from './notice-card';
 import { RejectedMutationCard } from './rejected-mutation-card';
 
 export function SyncStatusScreen(): ReactElement {
-  const queueState = useStore(useSyncEngine().queueStore);
-  const isOnline = useIsOnline();
+  const { queueStore, statusStore } = useSyncEngine();
+  const queueState = useStore(queueStore);
+  const status = useStore(statusStore);
   const pullToRefresh = usePullToRefresh();
   const items = [
     ...queueState.rejectedMutations.map((rejected) => ({
@@ -44,9 +47,7 @@ export function SyncStatusScreen(): ReactElement {
         getKey={(item) => item.key}
         getSectionTitle={(item) => item.sectionTitle}
         renderItem={(item) => item.card}
-        header={
-          isOnline ? undefined : <Banner icon={CloudOff} title="You're offline." message="Syncing resumes by itself." />
-        }
+        header={renderStatusBanner(status)}
         emptyState={
           <EmptyState
             icon={CloudCheck}
@@ -57,4 +58,10 @@ export function SyncStatusScreen(): ReactElement {
       />
     </Screen>
   );
+}
+
+function renderStatusBanner({ isOnline, hasFailed }: SyncStatus): ReactElement | undefined {
+  if (!isOnline) return <Banner icon={CloudOff} title="You're offline." message="Syncing resumes by itself." />;
+  if (!hasFailed) return undefined;
+  return <Banner icon={TriangleAlert} tone="warning" title="The last sync failed." message="It retries by itself." />;
 }

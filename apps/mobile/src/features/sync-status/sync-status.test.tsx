@@ -19,6 +19,11 @@ async function arrangeConflict(otherEditedAt) {
   return phone;
 }
 
+function createServerErrorResponse() {
+  const headers = new Map([['X-Request-Id', '1']]);
+  return { status: 500, headers, json: async () => ({ error: { code: 'internal_error' } }) };
+}
+
 async function openLosingEdit() {
   const phone = await arrangeConflict('2027-01-12T08:05:00Z');
   await pressButton("1 change didn't sync");
@@ -80,4 +85,33 @@ test('a first sync without a connection says what to do', async () => {
   await phone.launchApp();
 
   expect(screen.getByText("Can't load your schedule")).toBeOnTheScreen();
+});
+
+test('a first sync that answers 500 offers Retry', async () => {
+  const phone = await app.createPhone();
+  phone.adapters.network.interceptRequest = createServerErrorResponse;
+
+  await phone.launchApp();
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('an unreadable queue offers Retry', async () => {
+  const phone = await app.createPhone();
+  await phone.adapters.storage.setItem(`account:${phone.account.professionalId}:mutation-queue`, '{');
+
+  await phone.launchApp();
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('a later sync that answers 500 is reported', async () => {
+  const phone = await app.createPhone();
+  await phone.launchApp();
+  phone.adapters.network.interceptRequest = createServerErrorResponse;
+
+  await phone.restartApp('/more');
+
+  await pressButton('Sync status, Retrying');
+  expect(await screen.findByText(/The last sync failed/)).toBeOnTheScreen();
 });

@@ -22,7 +22,7 @@ export const updateVideoMutation: MutationDefinition<domain.UpdateVideoInput & {
 
 export const deleteVideoMutation: MutationDefinition<{ id: string }> = {
   type: 'video.delete',
-  label: 'Video deletion',
+  label: 'Deleted video',
   getRequest: ({ id }) => ({ method: 'DELETE', path: `/v1/videos/${id}` }),
   getChanges: ({ id }, { replica }) =>
     domain.deleteVideo({

@@ -29,6 +29,10 @@ async function answerWithoutStudents(route) {
   await route.fulfill({ response, json: { ...page, rows: { ...page.rows, students: [] } } });
 }
 
+async function answerWithServerError(route) {
+  await route.fulfill({ response: await route.fetch(), status: 500, json: { error: { code: 'internal_error' } } });
+}
+
 export const scenes = [
   {
     name: 'sync-rejected',
@@ -62,6 +66,21 @@ export const scenes = [
     name: 'first-sync-offline',
     phoneOptions: {},
     prepare: (phone) => openWithPull(phone, (route) => route.abort(), 'Retry'),
+  },
+  {
+    name: 'first-sync-failed',
+    phoneOptions: {},
+    prepare: (phone) => openWithPull(phone, answerWithServerError, 'Retry'),
+  },
+  {
+    name: 'sync-failed',
+    phoneOptions: {},
+    async prepare(phone) {
+      await phone.openPath('/sync');
+      await phone.page.route('**/v1/sync?*', answerWithServerError);
+      await phone.client.patch('/v1/me', { bio: 'Tennis coach' });
+      await phone.page.getByText('The last sync failed.').waitFor();
+    },
   },
   { name: 'page-not-found', phoneOptions: {}, prepare: (phone) => phone.openPath('/unknown/page') },
   { name: 'unexpected-error', prepare: (phone) => openWithPull(phone, answerWithoutStudents, 'Something went wrong') },
