@@ -1,4 +1,5 @@
 import { ACCOUNT_STATUSES } from '@tutor/domain';
+import { versionResponseSchema } from '../../http/response-schemas';
 import { defineAccountRoute, defineWriteRoute, type Route } from '../../http/route';
 import { updateProfessional } from '../professionals/commands';
 import { requestDeletion } from './commands';
@@ -11,6 +12,7 @@ export const accountDeletionRoutes: Route[] = [
     summary: 'Request the deletion of the account, confirmed by its password',
     allowedStatuses: ACCOUNT_STATUSES,
     body: deletionRequestSchema,
+    response: versionResponseSchema,
     handle: ({ ctx, services, account, body }) =>
       requestDeletion(services, account.professional, { password: body.password, ipAddress: ctx.ip }),
   }),

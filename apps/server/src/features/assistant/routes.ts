@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { emptyResponseSchema } from '../../http/response-schemas';
 import { defineAccountRoute, type Route } from '../../http/route';
 import { createExchange } from './commands';
 import { createTurnSchema, exchangeSchema, turnPageQuerySchema, turnPageSchema } from './schemas';
@@ -27,7 +27,7 @@ export const assistantRoutes: Route[] = [
     method: 'DELETE',
     path: '/v1/assistant/turns',
     summary: 'Clear the chat history, without resetting the hourly limit',
-    response: z.object({}),
+    response: emptyResponseSchema,
     async handle({ services, account }) {
       await deleteTurns({ database: services.database, professionalId: account.professional.id });
       return {};

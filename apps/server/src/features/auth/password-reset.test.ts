@@ -142,3 +142,12 @@ test('escapes the email in the page', async () => {
 
   expect(await (await fetch(link)).text()).toContain('<strong>o&#39;brien&#38;amp@example.com</strong>');
 });
+
+test('revokes the calendar link', async () => {
+  const client = await server.createClient();
+  const { url } = (await client.put('/v1/calendar-feed')).body;
+
+  await submitForm(await requestLink(client));
+
+  expect((await fetch(url)).status).toBe(404);
+});

@@ -1,5 +1,7 @@
 import { addMinutes, RESET_LINK_LIFETIME_MIN } from '@tutor/domain';
 import type { Services } from '../../services';
+import { deleteFeedToken } from '../calendar-feed/repository';
+import { getProfessionalId } from '../professionals/repository';
 import { revokeUserTokens } from './auth-tokens';
 import { buildResetLinkEmail, sendEmailInBackground } from './emails';
 import { hashPassword } from './passwords';
@@ -24,7 +26,7 @@ export function findResetUser({ database, clock }: Services, token: string): Pro
   return findUserByResetToken(database, hashSecret(token), clock.getNow());
 }
 
-/** Revokes every refresh token and reset link. Resolves to false when a concurrent reset finished first. */
+/** Revokes every refresh token, reset link and calendar link. Resolves to false after a concurrent reset. */
 export async function resetPassword(services: Services, user: User, password: string): Promise<boolean> {
   const passwordHash = await hashPassword(password);
   return services.database.transaction().execute(async (database) => {
@@ -32,6 +34,7 @@ export async function resetPassword(services: Services, user: User, password: st
     await database.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute();
     await deleteResetTokens(database, user.id);
     await revokeUserTokens(database, user.id);
+    await deleteFeedToken({ database, professionalId: await getProfessionalId(database, user.id) });
     return true;
   });
 }

@@ -28,7 +28,7 @@ export function renderResetFormPage({ email, token, isPasswordInvalid }: ResetFo
     tone: 'primary',
     iconHtml: '<rect x="4" y="10" width="16" height="11" rx="3"/><path d="M8 10V7a4 4 0 0 1 8 0v3M12 14.5v2"/>',
     bodyHtml: `
-      <p>For <strong>${escapeHtml(email)}</strong>. This signs you out on every device.</p>
+      <p>For <strong>${escapeHtml(email)}</strong>. This signs you out on every device and turns off your calendar feed.</p>
       <form method="post">
         <input type="hidden" name="token" value="${escapeHtml(token)}">
         <input hidden autocomplete="username" value="${escapeHtml(email)}">

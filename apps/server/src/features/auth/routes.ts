@@ -1,16 +1,10 @@
+import { emptyResponseSchema } from '../../http/response-schemas';
 import { definePublicRoute, type Route } from '../../http/route';
 import { refreshAuthTokens, revokeRefreshToken } from './auth-tokens';
 import { requestPasswordReset } from './password-reset';
 import { limitTokenRequest } from './rate-limits';
 import { resetPageRoutes } from './reset-page-routes';
-import {
-  authTokensSchema,
-  emailRequestSchema,
-  emptyResponseSchema,
-  refreshTokenSchema,
-  signInSchema,
-  signUpSchema,
-} from './schemas';
+import { authTokensSchema, emailRequestSchema, refreshTokenSchema, signInSchema, signUpSchema } from './schemas';
 import { signIn } from './sign-in';
 import { requestSignUpCode, signUp } from './sign-up';
 

@@ -30,5 +30,3 @@ export const authTokensSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),
 }) satisfies z.ZodType<AuthTokens>;
-
-export const emptyResponseSchema = z.object({});

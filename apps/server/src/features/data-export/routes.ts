@@ -1,5 +1,6 @@
 import { getLocalDate, type Instant, type Professional } from '@tutor/domain';
 import { z } from 'zod';
+import { signedUrlResponseSchema } from '../../http/response-schemas';
 import { defineAccountRoute, type Route } from '../../http/route';
 import { createSignedUrl } from '../../http/signed-urls';
 import { runSnapshotTransaction } from './snapshot';
@@ -20,7 +21,7 @@ export const dataExportRoutes: Route[] = [
     method: 'POST',
     path: '/v1/export-url',
     summary: "Create a signed URL for downloading all of the account's data",
-    response: z.object({ url: z.url(), fileName: z.string() }),
+    response: signedUrlResponseSchema.extend({ fileName: z.string() }),
     handle: async ({ services, account }) => ({
       url: await createSignedUrl(services, account, DOWNLOAD_PATH),
       fileName: getArchiveName(account.professional, services.clock.getNow()),

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { z } from 'zod';
 import { definePublicRoute, type Route } from '../../http/route';
 
 export const healthRoutes: Route[] = [
@@ -6,6 +7,7 @@ export const healthRoutes: Route[] = [
     method: 'GET',
     path: '/health',
     summary: 'Check that the process can reach the database',
+    response: z.object({ status: z.literal('ok') }),
     async handle({ services }) {
       await sql`select 1`.execute(services.database);
       return { status: 'ok' };

@@ -1,5 +1,5 @@
 import { ACCOUNT_STATUSES } from '@tutor/domain';
-import { z } from 'zod';
+import { emptyResponseSchema } from '../../http/response-schemas';
 import { defineAccountRoute, defineWriteRoute, type Route } from '../../http/route';
 import { markNotificationsRead } from './commands';
 import { savePushToken } from './push-tokens';
@@ -19,7 +19,7 @@ export const notificationRoutes: Route[] = [
     summary: "Register this device's push token",
     allowedStatuses: ACCOUNT_STATUSES,
     body: pushTokenSchema,
-    response: z.object({}),
+    response: emptyResponseSchema,
     async handle({ services, account, body }) {
       const scope = { database: services.database, professionalId: account.professional.id };
       await savePushToken(scope, account.refreshTokenId, body.token);

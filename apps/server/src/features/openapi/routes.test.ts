@@ -1,4 +1,5 @@
 import { setUpTestServer } from '../../../test/set-up-test-server';
+import { ROUTES } from '../../registry';
 
 const server = setUpTestServer();
 
@@ -19,5 +20,20 @@ test('lists the path parameter and the headers of a write', async () => {
     'x-client-id',
     'x-base-version',
     'x-edited-at',
+  ]);
+});
+
+test('only pages, files and tus uploads lack a response schema', () => {
+  const paths = ROUTES.filter(({ kind, response }) => kind !== 'write' && !response).map(({ path }) => path);
+
+  expect([...new Set(paths)].sort()).toEqual([
+    '/openapi.json',
+    '/reset-password',
+    '/v1/calendars/:token/sessions.ics',
+    '/v1/exports/:token',
+    '/v1/photo-downloads/:token',
+    '/v1/thumbnail-downloads/:token',
+    '/v1/video-downloads/:token/video.mp4',
+    '/v1/video-uploads/:token',
   ]);
 });

@@ -1,10 +1,11 @@
 import { ACCOUNT_STATUSES, PROFILE_EDITING_STATUSES } from '@tutor/domain';
+import { signedUrlResponseSchema, versionResponseSchema } from '../../http/response-schemas';
 import { defineAccountRoute, defineWriteRoute, type Route } from '../../http/route';
 import { sendMediaFile } from '../../http/send-media-file';
 import { createSignedUrl } from '../../http/signed-urls';
 import { updateProfessional } from './commands';
 import { getPhotoKey, receivePhoto, replacePhoto } from './photo';
-import { photoUrlSchema, professionalSchema, updateProfileSchema } from './schemas';
+import { professionalSchema, updateProfileSchema } from './schemas';
 
 const PHOTO_UPLOAD_PATH = '/v1/photo-uploads/:token';
 const PHOTO_DOWNLOAD_PATH = '/v1/photo-downloads/:token';
@@ -31,7 +32,7 @@ export const professionalRoutes: Route[] = [
     path: '/v1/me/photo/upload-url',
     summary: 'Create a signed URL that accepts a new profile photo',
     allowedStatuses: PROFILE_EDITING_STATUSES,
-    response: photoUrlSchema,
+    response: signedUrlResponseSchema,
     handle: async ({ services, account }) => ({ url: await createSignedUrl(services, account, PHOTO_UPLOAD_PATH) }),
   }),
   defineAccountRoute({
@@ -40,6 +41,7 @@ export const professionalRoutes: Route[] = [
     summary: 'Replace the profile photo with the JPEG image in the body',
     allowedStatuses: PROFILE_EDITING_STATUSES,
     isSigned: true,
+    response: versionResponseSchema,
     handle: ({ ctx, services, account }) => receivePhoto(ctx, services, account.professional.id),
   }),
   defineAccountRoute({
@@ -47,7 +49,7 @@ export const professionalRoutes: Route[] = [
     path: '/v1/me/photo/download-url',
     summary: 'Create a signed URL of the profile photo',
     allowedStatuses: PROFILE_EDITING_STATUSES,
-    response: photoUrlSchema,
+    response: signedUrlResponseSchema,
     handle: async ({ services, account }) => ({ url: await createSignedUrl(services, account, PHOTO_DOWNLOAD_PATH) }),
   }),
   defineAccountRoute({
@@ -68,6 +70,7 @@ export const professionalRoutes: Route[] = [
     path: '/v1/me/photo',
     summary: 'Remove the profile photo',
     allowedStatuses: PROFILE_EDITING_STATUSES,
+    response: versionResponseSchema,
     handle: ({ services, account }) => replacePhoto(services, account.professional.id, null),
   }),
 ];

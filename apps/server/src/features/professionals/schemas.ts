@@ -32,5 +32,3 @@ export const professionalSchema = profileSchema.extend({
   deletionRequestedAt: instantSchema.nullable(),
   createdAt: instantSchema,
 }) satisfies z.ZodType<Professional>;
-
-export const photoUrlSchema = z.object({ url: z.url() });

@@ -14,5 +14,4 @@ export const updateVideoSchema = z.object({ studentId: idSchema }) satisfies z.Z
 
 export const thumbnailUrlsRequestSchema = z.object({ ids: idListSchema });
 
-export const signedUrlResponseSchema = z.object({ url: z.url() });
 export const thumbnailUrlsResponseSchema = z.object({ urlsById: z.record(z.string(), z.url()) });

@@ -1,11 +1,11 @@
 import type { Context } from 'koa';
 import { idParamsSchema, idSchema } from '../../http/field-schemas';
 import { parseInput } from '../../http/parse-input';
+import { signedUrlResponseSchema } from '../../http/response-schemas';
 import { defineAccountRoute, type Route } from '../../http/route';
 import { createSignedUrl } from '../../http/signed-urls';
 import type { Services } from '../../services';
 import type { VideoReference } from './repository';
-import { signedUrlResponseSchema } from './schemas';
 
 type VideoUrlRouteDefinition = Pick<Route, 'path' | 'summary'> & {
   signedPath: string;

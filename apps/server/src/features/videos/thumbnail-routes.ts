@@ -1,7 +1,7 @@
 import { getThumbnailStorageKey } from '@tutor/domain';
-import { z } from 'zod';
 import { runWriteTransaction } from '../../database/write-transaction';
 import { receiveJpegFile } from '../../http/receive-jpeg-file';
+import { versionResponseSchema } from '../../http/response-schemas';
 import { defineAccountRoute, type Route } from '../../http/route';
 import { sendMediaFile } from '../../http/send-media-file';
 import { createSignedUrl } from '../../http/signed-urls';
@@ -24,7 +24,7 @@ export const thumbnailRoutes: Route[] = [
     method: 'PUT',
     path: UPLOAD_PATH,
     summary: 'Store a JPEG thumbnail',
-    response: z.object({ version: z.int() }),
+    response: versionResponseSchema,
     async handle(ctx, services, reference) {
       const { professionalId } = reference;
       const { id } = await getVideo(services.database, reference);
