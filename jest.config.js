@@ -36,6 +36,14 @@ module.exports = {
     { ...nodeProject, displayName: 'domain', rootDir: 'packages/domain' },
     {
       ...nodeProject,
+      displayName: 'domain-santiago',
+      rootDir: 'packages/domain',
+      testEnvironment: '<rootDir>/test/time-zone-environment.js',
+      // West of UTC, and its DST skips midnight.
+      testEnvironmentOptions: { timeZone: 'America/Santiago' },
+    },
+    {
+      ...nodeProject,
       displayName: 'server',
       rootDir: 'apps/server',
       transformIgnorePatterns: [`/node_modules/(?!(${SERVER_ESM_PACKAGES}))`],
