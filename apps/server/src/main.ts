@@ -1,3 +1,4 @@
+import fs from 'node:fs/promises';
 import dotenv from 'dotenv';
 import { systemClock } from './adapters/clock';
 import { createExpoPushSender } from './adapters/expo-push-sender';
@@ -13,6 +14,7 @@ async function main(): Promise<void> {
   dotenv.config({ quiet: true });
   const environment = parseEnvironment(process.env);
   const logger = createLogger('info');
+  await fs.mkdir(environment.MEDIA_DIRECTORY, { recursive: true });
   await migrateDatabase(environment.DATABASE_URL, logger);
 
   const server = await createServer(createServerConfig(environment), {
