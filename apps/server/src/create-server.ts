@@ -3,10 +3,11 @@ import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { DEFAULT_MAX_REQUESTS_PER_MINUTE, type ServerConfig } from './config';
 import { connectDatabase } from './database/connection';
+import { EXPORT_POOL_SIZE } from './features/data-export/snapshot';
 import { startSocketServer } from './features/sync/socket-server';
 import { createUploadLocker } from './features/videos/upload-locker';
 import { createHttpApp } from './http/create-http-app';
-import { importSigningKey } from './http/tokens';
+import { createTokenServices } from './http/tokens';
 import { startJobRunner } from './jobs/job-runner';
 import { JOBS, ROUTES } from './registry';
 import type { ServerAdapters, Services } from './services';
@@ -26,7 +27,7 @@ export type RunningServer = {
 
 /** Starts listening. The database must already be migrated. */
 export async function createServer(config: ServerConfig, adapters: ServerAdapters): Promise<RunningServer> {
-  const signingKey = await importSigningKey(config.jwtSecret);
+  const tokenServices = await createTokenServices(config.jwtSecret, adapters.clock);
   const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
   await once(httpServer.listen(config.port, config.host), 'listening');
   const url = `http://${config.host}:${(httpServer.address() as AddressInfo).port}`;
@@ -35,7 +36,8 @@ export async function createServer(config: ServerConfig, adapters: ServerAdapter
     ...adapters,
     ...connectDatabase(config.databaseUrl, adapters.logger),
     config: { maxRequestsPerMinute: DEFAULT_MAX_REQUESTS_PER_MINUTE, ...config, publicUrl: config.publicUrl ?? url },
-    signingKey,
+    exportConnection: connectDatabase(config.databaseUrl, adapters.logger, EXPORT_POOL_SIZE),
+    ...tokenServices,
     uploadLocker: createUploadLocker(config.databaseUrl, adapters.logger),
   };
   const handleRequest = createHttpApp(services, ROUTES).callback();
@@ -57,7 +59,7 @@ export async function createServer(config: ServerConfig, adapters: ServerAdapter
       await Promise.all([once(httpServer.close(), 'close'), stopSocketServer(), stopJobRunner?.()]);
       clearTimeout(shutdownTimer);
       clearInterval(idleTimer);
-      await Promise.all([services.pool.end(), services.uploadLocker.close()]);
+      await Promise.all([services.pool.end(), services.exportConnection.pool.end(), services.uploadLocker.close()]);
     },
   };
 }

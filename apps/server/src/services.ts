@@ -1,4 +1,3 @@
-import type { webcrypto } from 'node:crypto';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { AssistantProvider } from './adapters/assistant-provider';
@@ -6,8 +5,10 @@ import type { Clock } from './adapters/clock';
 import type { Mailer } from './adapters/mailer';
 import type { PushSender } from './adapters/push-sender';
 import type { ServerConfig } from './config';
+import type { DatabaseConnection } from './database/connection';
 import type { Database } from './database/schema';
 import type { UploadLocker } from './features/videos/upload-locker';
+import type { TokenServices } from './http/tokens';
 
 /** Everything outside the process except PostgreSQL and the media volume. An entry point passes these in. */
 export type ServerAdapters = {
@@ -19,10 +20,11 @@ export type ServerAdapters = {
 };
 
 /** What routes and jobs receive. */
-export type Services = ServerAdapters & {
-  config: Required<ServerConfig>;
-  database: Database;
-  pool: Pool;
-  signingKey: webcrypto.CryptoKey;
-  uploadLocker: UploadLocker;
-};
+export type Services = ServerAdapters &
+  TokenServices & {
+    config: Required<ServerConfig>;
+    database: Database;
+    exportConnection: DatabaseConnection;
+    pool: Pool;
+    uploadLocker: UploadLocker;
+  };

@@ -1,4 +1,5 @@
 import type { AccountStatus, Professional } from '@tutor/domain';
+import { CompiledQuery } from 'kysely';
 import type { Database } from '../database/schema';
 import { ApiError } from './api-error';
 import type { TokenClaims } from './tokens';
@@ -8,35 +9,25 @@ export type Account = TokenClaims & { professional: Professional; syncVersion: n
 
 export const APPROVED_ONLY: readonly AccountStatus[] = ['approved'];
 
+type AccountRow = Professional & Pick<Account, 'syncVersion' | 'syncEpoch'>;
+
+// Every request runs this query, so it is text and is not built each time.
+const ACCOUNT_SQL = `
+  select professionals.id, email, name, photo_key, bio, disciplines, session_types, timezone, status, status_reason,
+    deletion_requested_at, professionals.created_at, sync_version, sync_epoch
+  from refresh_tokens
+  join users on users.id = refresh_tokens.user_id
+  join professionals on professionals.auth_user_id = users.id
+  where refresh_tokens.id = $1 and users.id = $2`;
+
 /** Throws 401 when the device's refresh token was revoked, and 403 when the status is not in `allowedStatuses`. */
 export async function authorizeAccount(
   database: Database,
   claims: TokenClaims,
   allowedStatuses: readonly AccountStatus[],
 ): Promise<Account> {
-  const row = await database
-    .selectFrom('refreshTokens')
-    .innerJoin('users', 'users.id', 'refreshTokens.userId')
-    .innerJoin('professionals', 'professionals.authUserId', 'users.id')
-    .select([
-      'professionals.id',
-      'email',
-      'name',
-      'photoKey',
-      'bio',
-      'disciplines',
-      'sessionTypes',
-      'timezone',
-      'status',
-      'statusReason',
-      'deletionRequestedAt',
-      'professionals.createdAt',
-      'syncVersion',
-      'syncEpoch',
-    ])
-    .where('refreshTokens.id', '=', claims.refreshTokenId)
-    .where('users.id', '=', claims.userId)
-    .executeTakeFirst();
+  const query = CompiledQuery.raw(ACCOUNT_SQL, [claims.refreshTokenId, claims.userId]);
+  const [row] = (await database.executeQuery<AccountRow>(query)).rows;
   if (!row) throw new ApiError(401, 'unauthenticated', 'The token was revoked');
 
   const { syncVersion, syncEpoch, ...professional } = row;
