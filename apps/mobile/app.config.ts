@@ -7,6 +7,12 @@ const DARK_BACKGROUND_COLOR = '#0E1211';
 
 const variables: Partial<Record<string, string>> = process.env;
 const applicationId = variables.APPLICATION_ID ?? 'app.tutorsessions.mobile';
+const { EAS_BUILD_PROFILE: buildProfile = 'development', EXPO_PUBLIC_API_URL: apiUrl = '' } = variables;
+
+// Both platforms refuse plain HTTP in a release build, so such a build could never reach its server.
+if (buildProfile !== 'development' && !/^https:\/\/[^/]+$/.test(apiUrl)) {
+  throw new Error(`EXPO_PUBLIC_API_URL must be an https origin without a trailing slash, received "${apiUrl}"`);
+}
 
 const CAMERA_EXPLANATION = 'The camera records training videos of your students and takes your profile photo.';
 const MICROPHONE_EXPLANATION = 'The microphone adds sound to the training videos you record.';
@@ -40,6 +46,7 @@ const config: ExpoConfig = {
     permissions: ['ACCESS_NETWORK_STATE', 'CAMERA', 'POST_NOTIFICATIONS', 'READ_CONTACTS', 'RECORD_AUDIO'],
     // Expo's template and installed packages declare these, and the app uses none of them.
     blockedPermissions: [
+      'ACCESS_WIFI_STATE',
       'READ_EXTERNAL_STORAGE',
       'RECEIVE_BOOT_COMPLETED',
       'SYSTEM_ALERT_WINDOW',
@@ -60,6 +67,8 @@ const config: ExpoConfig = {
         photosPermission: PHOTOS_EXPLANATION,
       },
     ],
+    // The app is in English. On an Arabic or Hebrew phone, Android would mirror the scrubber against its touches.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR, defaultChannel: 'default' }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
