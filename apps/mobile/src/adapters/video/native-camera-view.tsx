@@ -1,7 +1,13 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Camera, CommonResolutions, useVideoOutput, type Constraint } from 'react-native-vision-camera';
+import {
+  Camera,
+  CommonResolutions,
+  useVideoOutput,
+  type Constraint,
+  type InterruptionReason,
+} from 'react-native-vision-camera';
 import { createNativeVideoRecorder } from './native-video-recorder';
 import type { CameraViewProps } from './video-adapters';
 
@@ -20,6 +26,15 @@ export function NativeCameraView({ position, hasAudio, onReady, onError }: Camer
   // A screen lock would end the recording.
   useKeepAwake();
 
+  function handleReady(): void {
+    onReady(createNativeVideoRecorder(videoOutput));
+  }
+
+  /** A camera or microphone that another app holds is an interruption, which `onError` does not report. */
+  function handleInterruption(reason: InterruptionReason): void {
+    if (reason !== 'video-device-not-available-in-background') onError();
+  }
+
   return (
     <Camera
       isActive
@@ -31,7 +46,9 @@ export function NativeCameraView({ position, hasAudio, onReady, onError }: Camer
       resizeMode="cover"
       enableNativeZoomGesture
       enableNativeTapToFocusGesture
-      onConfigured={() => onReady(createNativeVideoRecorder(videoOutput))}
+      onConfigured={handleReady}
+      onInterruptionStarted={handleInterruption}
+      onInterruptionEnded={handleReady}
       onError={onError}
       style={StyleSheet.absoluteFill}
     />

@@ -80,6 +80,16 @@ test('after a camera error, the sound can be turned off', async () => {
   expect(adapters.camera.viewProps).toMatchObject({ hasAudio: false });
 });
 
+test('the error disappears when the camera recovers', async () => {
+  const { camera } = (await openRecorder()).adapters;
+  await screen.findByRole('button', { name: 'Start recording', disabled: false });
+  await runUserAction(() => camera.viewProps.onError());
+
+  await runUserAction(() => camera.viewProps.onReady(camera));
+
+  expect(screen.queryByText("Couldn't record.")).not.toBeOnTheScreen();
+});
+
 test('without the microphone it records silently and says so', async () => {
   const { adapters } = await openRecorder({ hasMicrophone: false });
 

@@ -26,6 +26,11 @@ export function Viewfinder({ studentId, hasMicrophone, onRecorded }: ViewfinderP
   // Going back during a recording leads to its preview.
   usePreventRemove(isRecording, stopRecording);
 
+  function handleCameraReady(readyRecorder: VideoRecorder): void {
+    setHasError(false);
+    setRecorder(readyRecorder);
+  }
+
   function reconfigureCamera(changedSettings: Partial<CameraSettings>): void {
     setHasError(false);
     setRecorder(null);
@@ -48,7 +53,7 @@ export function Viewfinder({ studentId, hasMicrophone, onRecorded }: ViewfinderP
           key={restartCount}
           position={position}
           hasAudio={hasAudio}
-          onReady={setRecorder}
+          onReady={handleCameraReady}
           onError={showError}
         />
         <Column gap="sm" style={styles.overlay}>
