@@ -1,3 +1,5 @@
+const os = require('node:os');
+
 const nodeProject = {
   testEnvironment: 'node',
   transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
@@ -31,6 +33,8 @@ module.exports = {
   globalSetup: './apps/server/test/check-database.js',
   // The first app test of a run waits for Babel to transform React Native.
   testTimeout: 240_000,
+  // More than four test servers can exceed PostgreSQL's default limit of 100 connections.
+  maxWorkers: Math.min(os.availableParallelism(), 4),
   workerIdleMemoryLimit: '1500MB',
   projects: [
     { ...nodeProject, displayName: 'domain', rootDir: 'packages/domain' },
