@@ -2,7 +2,7 @@
  * Hermes on iOS splits a zone name such as "GMT+1" and labels the digit as a second `minute` part. dayjs reads the
  * last one, which turns 16:37 in Berlin into 16:01. Keeping the first part of each type corrects it.
  */
-export function removeRepeatedParts(parts: Intl.DateTimeFormatPart[]): Intl.DateTimeFormatPart[] {
+function removeRepeatedParts(parts: Intl.DateTimeFormatPart[]): Intl.DateTimeFormatPart[] {
   return parts.filter(
     (part, index) => part.type === 'literal' || parts.findIndex(({ type }) => type === part.type) === index,
   );

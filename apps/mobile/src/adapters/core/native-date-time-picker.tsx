@@ -1,4 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { LIMITS } from '@tutor/domain';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
@@ -8,6 +9,11 @@ import type { DateTimePickerProps } from './core-adapters';
 import { nativeDevice } from './native-device';
 
 type Mode = DateTimePickerProps['mode'];
+
+const DATE_RANGE = {
+  minimumDate: convertToDate('date', `${LIMITS.minYear}-01-01`),
+  maximumDate: convertToDate('date', `${LIMITS.maxYear}-12-31`),
+};
 
 // The picker runs in UTC, so neither the device's zone nor DST can shift the wall-clock value.
 function convertToDate(mode: Mode, value: string): Date {
@@ -29,9 +35,11 @@ function AndroidPicker({ mode, value, onConfirm, onCancel }: DateTimePickerProps
       mode={mode}
       value={convertToDate(mode, value)}
       timeZoneName="UTC"
+      {...DATE_RANGE}
       is24Hour={nativeDevice.getRegionalSettings().uses24HourClock}
       onValueChange={(_event, date) => onConfirm(convertToValue(mode, date))}
       onDismiss={onCancel}
+      onError={onCancel}
     />
   ));
   return dialog;
@@ -47,6 +55,7 @@ function IosPicker({ mode, title, value, onConfirm, onCancel }: DateTimePickerPr
         display={mode === 'date' ? 'inline' : 'spinner'}
         value={selectedDate}
         timeZoneName="UTC"
+        {...DATE_RANGE}
         minuteInterval={5}
         accentColor={theme.colors.primary}
         themeVariant={theme.dark ? 'dark' : 'light'}

@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getCalendars, getLocales } from 'expo-localization';
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import type { Device } from './core-adapters';
 
 export const nativeDevice: Device = {
@@ -19,7 +19,13 @@ export const nativeDevice: Device = {
     };
   },
   async openUrl(url) {
-    await Linking.openURL(url);
+    try {
+      await Linking.openURL(url);
+    } catch (error) {
+      // iOS asks before it dials, and reports Cancel as a failure to open the URL.
+      const isCancelledCall = Platform.OS === 'ios' && url.startsWith('tel:');
+      if (!isCancelledCall) throw error;
+    }
   },
   openSettings: () => Linking.openSettings(),
   async shareText(text) {
