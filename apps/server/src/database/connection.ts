@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Database } from './schema';
 
 export const CONNECTION_TIMEOUT_MS = 5_000;
+const DEFAULT_POOL_SIZE = 10;
 
 export function createPool(config: PoolConfig, logger: Logger): Pool {
   const pool = new Pool({ connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, keepAlive: true, ...config });
@@ -14,8 +15,10 @@ export function createPool(config: PoolConfig, logger: Logger): Pool {
   return pool;
 }
 
-export function connectDatabase(databaseUrl: string, logger: Logger): { database: Database; pool: Pool } {
-  const pool = createPool({ connectionString: databaseUrl, types: createTypeParsers() }, logger);
+export type DatabaseConnection = { database: Database; pool: Pool };
+
+export function connectDatabase(databaseUrl: string, logger: Logger, poolSize = DEFAULT_POOL_SIZE): DatabaseConnection {
+  const pool = createPool({ connectionString: databaseUrl, max: poolSize, types: createTypeParsers() }, logger);
   const database: Database = new Kysely({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

@@ -70,6 +70,13 @@ test.each([
   expect(await downloadFirstRow(client, fileName)).toBe(expectedRow);
 });
 
+test('writes a status in the same words as the app', async () => {
+  const client = await server.createClient();
+  await postOrThrow(client, `/v1/sessions/${(await createSession(client)).id}/no-show`, {});
+
+  expect(await downloadFirstRow(client, 'sessions.csv')).toContain(',No-show,');
+});
+
 test('includes a private record', async () => {
   const client = await server.createClient();
   const { id: sessionId } = await createSession(client);

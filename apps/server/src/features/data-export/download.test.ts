@@ -23,6 +23,12 @@ async function runWithSnapshot(client, readSnapshot) {
   await runSnapshotTransaction(server.services, (await client.get('/v1/me')).body, readSnapshot);
 }
 
+/** Runs `action` while `exportCount` other accounts each have a snapshot open. */
+async function runDuringExports(exportCount, action) {
+  if (exportCount === 0) return action();
+  return runWithSnapshot(await server.createClient(), () => runDuringExports(exportCount - 1, action));
+}
+
 /** Random notes do not compress, so the archive exceeds the buffers of the streams. */
 async function createLargeAccount() {
   const client = await server.createClient();
@@ -63,6 +69,22 @@ test('answers 429 while another export of the account is running', async () => {
   });
 });
 
+test('answers 429 while three other accounts are exporting', async () => {
+  const url = await createExportUrl(await server.createClient());
+
+  await runDuringExports(3, async () => {
+    expect((await fetch(url)).status).toBe(429);
+  });
+});
+
+test("holds no connection of the API's pool", async () => {
+  const { pool } = server.services;
+
+  await runDuringExports(1, async () => {
+    await expect(waitUntil(() => pool.idleCount === pool.totalCount)).resolves.toBe(true);
+  });
+});
+
 test('leaves out a row that is saved after the export started', async () => {
   const client = await server.createClient();
   const destination = new PassThrough();
@@ -77,7 +99,7 @@ test('leaves out a row that is saved after the export started', async () => {
 });
 
 test('releases the database connection when the client disconnects', async () => {
-  const { pool } = server.services;
+  const { pool } = server.services.exportConnection;
   const response = await fetch(await createExportUrl(await createLargeAccount()));
 
   await response.body.cancel();

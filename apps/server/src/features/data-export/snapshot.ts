@@ -4,6 +4,9 @@ import type { Database } from '../../database/schema';
 import { ApiError } from '../../http/api-error';
 import type { Services } from '../../services';
 
+/** A slow download holds its connection for minutes, so exports have their own pool and cannot exhaust the API's. */
+export const EXPORT_POOL_SIZE = 3;
+
 const BATCH_ROW_COUNT = 250;
 
 /** One account's rows as they were at `exportedAt`. */
@@ -12,13 +15,17 @@ export type Snapshot = { database: Database; professional: Professional; exporte
 /** One file of the archive. */
 export type ExportFile = { name: string; generateChunks(snapshot: Snapshot): AsyncIterable<string> };
 
-/** Throws 429 while the account has another snapshot open, so one account holds at most one pool connection. */
+/** Throws 429 while the export pool is exhausted, or the account has another snapshot open. */
 export async function runSnapshotTransaction(
-  services: Pick<Services, 'clock' | 'database'>,
+  services: Pick<Services, 'clock' | 'exportConnection'>,
   professional: Professional,
   readSnapshot: (snapshot: Snapshot) => Promise<void>,
 ): Promise<void> {
-  await services.database
+  const { pool } = services.exportConnection;
+  if (pool.totalCount - pool.idleCount === EXPORT_POOL_SIZE) {
+    throw new ApiError(429, 'rate_limited', `At most ${EXPORT_POOL_SIZE} exports can run concurrently`);
+  }
+  await services.exportConnection.database
     .transaction()
     .setIsolationLevel('repeatable read')
     .setAccessMode('read only')
