@@ -31,7 +31,12 @@ export function OverlayHost({ children, getErrorMessage }: OverlayHostProps): Re
       AccessibilityInfo.announceForAccessibility(request.message);
     }
     function requestConfirmation(request: ConfirmationRequest): Promise<boolean> {
-      return new Promise((resolve) => setConfirmation({ ...request, resolve }));
+      return new Promise((resolve) =>
+        setConfirmation((replacedConfirmation) => {
+          replacedConfirmation?.resolve(false);
+          return { ...request, resolve };
+        }),
+      );
     }
     function registerModal(): () => void {
       setSnackbar(null);
@@ -64,7 +69,11 @@ export function OverlayHost({ children, getErrorMessage }: OverlayHostProps): Re
           </ThemeProvider>
         )}
       </Portal.Host>
-      {snackbar && <Snackbar request={snackbar} runAction={overlays.runAction} onDismiss={() => setSnackbar(null)} />}
+      {snackbar && (
+        <ThemeProvider theme={overlayTheme ?? systemTheme}>
+          <Snackbar request={snackbar} runAction={overlays.runAction} onDismiss={() => setSnackbar(null)} />
+        </ThemeProvider>
+      )}
     </OverlayContext>
   );
 }

@@ -1,14 +1,24 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
-import Animated, { FadeIn, FadeInDown, FadeOut, FadeOutDown } from 'react-native-reanimated';
+import Animated, {
+  FadeIn,
+  FadeOut,
+  FadeOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOverlays } from './overlay-context';
+import { SheetScrollView } from './sheet-scroll-view';
 import { Text } from './text';
 import { createThemedStyles, RADII, SPACING } from './theme';
+
+const SLIDE_DISTANCE = 25;
 
 type SheetProps = {
   /** Also the sheet's accessible name. */
@@ -44,7 +54,14 @@ function SheetSurface({ title, header, onClose, footer, fullHeight, children }: 
   const { registerModal } = useOverlays();
   const handleBackPress = useEffectEvent(onClose);
   const closeGesture = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
+  // An `entering` animation starts hidden in a browser, where a hidden field ignores `autoFocus`.
+  const openProgress = useSharedValue(0);
+  const openingStyle = useAnimatedStyle(() => ({
+    opacity: openProgress.get(),
+    transform: [{ translateY: (1 - openProgress.get()) * SLIDE_DISTANCE }],
+  }));
 
+  useEffect(() => openProgress.set(withTiming(1, { duration: 200 })), [openProgress]);
   useEffect(() => registerModal(), [registerModal]);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -68,35 +85,29 @@ function SheetSurface({ title, header, onClose, footer, fullHeight, children }: 
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          entering={FadeInDown.duration(200)}
           exiting={FadeOutDown.duration(140)}
-          style={[
-            styles.surface,
-            fullHeight ? styles.fullHeight : { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
-          ]}
+          style={fullHeight ? styles.fullHeight : styles.contentHeight}
         >
-          <GestureDetector gesture={closeGesture}>
-            <View collapsable={false} style={styles.header}>
-              <View style={styles.handle} />
-              {header ?? (
-                <Text role="heading" variant="heading">
-                  {title}
-                </Text>
-              )}
-            </View>
-          </GestureDetector>
-          {fullHeight ? (
-            children
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {footer !== undefined && <View style={[styles.content, styles.footer]}>{footer}</View>}
+          <Animated.View
+            style={[
+              styles.surface,
+              openingStyle,
+              fullHeight ? styles.fullHeight : { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
+            ]}
+          >
+            <GestureDetector gesture={closeGesture}>
+              <View collapsable={false} style={styles.header}>
+                <View style={styles.handle} />
+                {header ?? (
+                  <Text role="heading" variant="heading">
+                    {title}
+                  </Text>
+                )}
+              </View>
+            </GestureDetector>
+            {fullHeight ? children : <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>}
+            {footer !== undefined && <View style={[styles.content, styles.footer]}>{footer}</View>}
+          </Animated.View>
         </Animated.View>
       </KeyboardAvoidingView>
     </>
@@ -112,6 +123,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
   },
+  contentHeight: { flexShrink: 1 },
   fullHeight: { flex: 1 },
   header: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   handle: {

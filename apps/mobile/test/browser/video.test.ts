@@ -33,6 +33,11 @@ function readPlayerState(playerIndex = 0) {
     }));
 }
 
+function isBottomEdgeVisible(element) {
+  const { left, width, bottom } = element.getBoundingClientRect();
+  return document.elementFromPoint(left + width / 2, bottom - 2) === element;
+}
+
 async function saveNote(text) {
   await phone.page.getByLabel('Note', { exact: true }).fill(text);
   await phone.pressButton('Save note');
@@ -172,4 +177,27 @@ test('playback continues from the same position after the signed URL expires', a
     firstPlayedPositionS: expect.closeTo(22, 1),
     isPlaying: true,
   });
+});
+
+test('a new note can be typed without tapping its field', async () => {
+  const noteField = phone.page.getByLabel('Note', { exact: true });
+  await openReview(phone, await createReadyVideo(phone.client));
+  await phone.pressButton('Add note at current time');
+  await noteField.waitFor();
+
+  await phone.page.keyboard.type('Late split step');
+
+  expect(await noteField.inputValue()).toBe('Late split step');
+});
+
+test('the focused field stays visible when its sheet shrinks', async () => {
+  const summaryField = phone.page.getByLabel('Summary');
+  await openReview(phone, await createReadyVideo(phone.client));
+  await phone.page.getByRole('tab', { name: 'Analyses' }).click();
+  await phone.pressButton('New analysis');
+  await summaryField.click();
+
+  await phone.setPhoneSize({ ...SMALL_PHONE, viewport: { width: 360, height: 320 } });
+
+  expect(await waitUntil(() => summaryField.evaluate(isBottomEdgeVisible))).toBe(true);
 });
