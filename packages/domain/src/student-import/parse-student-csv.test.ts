@@ -84,3 +84,15 @@ test('gives at least one student or one error for any text', () => {
     { seed: 1, numRuns: 1_000 },
   );
 });
+
+test.each([
+  ['Name\n"Mia \nTorres"', { name: 'Mia Torres' }],
+  ['Name,Phone\nMia,"555 0100\n555 0142"', { phone: '555 0100; 555 0142' }],
+  ['Name,Email\nMia,"mia@example.com\ncarmen@example.com"', { email: 'mia@example.com' }],
+])('reads a line break in the single-line field of %j as %j', (csvText, expectedFields) => {
+  expect(parseStudentCsv(csvText).students).toMatchObject([expectedFields]);
+});
+
+test('reads a Year column as the level', () => {
+  expect(parseStudentCsv('Name,Year\nMia,Year 10').students).toMatchObject([{ level: 'Year 10' }]);
+});

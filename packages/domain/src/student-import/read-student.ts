@@ -6,6 +6,8 @@ import type { ImportedStudent } from './student-import';
 /** Google Contacts joins the values of one cell with this. */
 const VALUE_SEPARATOR = ' ::: ';
 const EMAIL_PLACEHOLDER_PATTERN = /^(#?n\/?a|none|null|unknown|[-–—?]+)$/i;
+const MULTILINE_FIELDS: readonly ImportField[] = ['goals', 'notes'];
+const CONTACT_FIELDS: readonly ImportField[] = ['email', 'phone', 'guardianEmail', 'guardianPhone'];
 const ACTIVE_STATUSES = ['active', 'current', 'enrolled'];
 const ARCHIVED_STATUSES = ['inactive', 'archived', 'former'];
 
@@ -14,7 +16,7 @@ export function readStudent(cells: readonly string[], mapping: ColumnMapping): I
   const values: Partial<Record<ImportField, string>> = {};
   for (const { columnIndex, field } of mapping) {
     const cell = cells[columnIndex];
-    if (cell) values[field] = mergeValues(field, values[field], unescapeSpreadsheetText(cell));
+    if (cell) values[field] = mergeValues(field, values[field], readCell(field, cell));
   }
   return {
     name: values.name ?? joinNameParts(values.firstName, values.middleName, values.lastName),
@@ -30,10 +32,18 @@ export function readStudent(cells: readonly string[], mapping: ColumnMapping): I
   };
 }
 
+/** Joins the lines of a single-line field. In a contact field, each line is a separate address or number. */
+function readCell(field: ImportField, cell: string): string {
+  const text = unescapeSpreadsheetText(cell);
+  if (MULTILINE_FIELDS.includes(field)) return text;
+  const lines = text.split('\n').map((line) => line.trim());
+  return lines.filter(Boolean).join(CONTACT_FIELDS.includes(field) ? '; ' : ' ');
+}
+
 /** Goals and notes keep the text of every column. Any other field keeps its preferred column. */
 function mergeValues(field: ImportField, preferredValue: string | undefined, value: string): string {
   if (preferredValue === undefined) return value;
-  return field === 'goals' || field === 'notes' ? `${preferredValue}\n${value}` : preferredValue;
+  return MULTILINE_FIELDS.includes(field) ? `${preferredValue}\n${value}` : preferredValue;
 }
 
 function joinNameParts(...parts: (string | undefined)[]): string {

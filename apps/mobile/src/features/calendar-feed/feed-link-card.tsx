@@ -51,13 +51,22 @@ export function FeedLinkCard({ url }: { url: string }): ReactElement {
         Anyone with it can see student names, session types, times and locations.
       </Text>
       <Row>
-        <Button grow compact variant="tonal" icon={Copy} label="Copy link" onPress={() => runAction(copyLink)} />
+        <Button
+          grow
+          compact
+          variant="tonal"
+          icon={Copy}
+          label="Copy"
+          accessibilityLabel="Copy link"
+          onPress={() => runAction(copyLink)}
+        />
         <Button
           grow
           compact
           variant="neutral"
           icon={Share}
-          label="Share link"
+          label="Share"
+          accessibilityLabel="Share link"
           onPress={() => runAction(() => device.shareText(url))}
         />
       </Row>

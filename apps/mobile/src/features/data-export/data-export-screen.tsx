@@ -86,8 +86,8 @@ export function DataExportScreen(): ReactElement {
       <RowGroup>
         <ListRow
           icon={FileBraces}
-          title="Everything as JSON"
-          subtitle="All but video files. Save each of those from its review screen."
+          title="A full copy for other software (JSON)"
+          subtitle="Video files aren't included. Save each one from its own screen."
         />
       </RowGroup>
     </Screen>

@@ -12,7 +12,7 @@ export function ImportGuide(): ReactElement {
       <ScreenIntro
         icon={Users}
         title="Bring your students"
-        message="Add your whole list from a CSV file. You'll check it before anything is saved."
+        message="Add your whole list from a CSV file. You'll check it first, and nobody is contacted."
       />
       <Section title="Works with files from">
         <RowGroup>

@@ -1,8 +1,9 @@
 import { formatCount, hasNameColumn, type StudentTable } from '@tutor/domain';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactElement } from 'react';
 import { useAdapters } from '../../adapters/adapters-context';
-import { Button, Column, IconBadge, ListRow, RowGroup, Screen, ScreenHeader, SegmentedControl } from '../../ui';
+import { Column, IconBadge, IconButton, ListRow, RowGroup, Screen, ScreenHeader, SegmentedControl } from '../../ui';
 import { useReplica } from '../../workspace';
 import { CandidateList } from './candidate-list';
 import { ColumnList } from './column-list';
@@ -38,14 +39,7 @@ export function ImportPreviewScreen({ fileName, detectedTable, onChangeFile }: I
   const header = (
     <Column gap="md">
       <RowGroup>
-        <ListRow
-          title={fileName}
-          subtitle={describePreview(preview)}
-          leading={<IconBadge icon={FileSpreadsheet} />}
-          trailing={
-            <Button compact variant="text" label="Change" accessibilityLabel="Change file" onPress={onChangeFile} />
-          }
-        />
+        <ListRow title={fileName} subtitle={describePreview(preview)} leading={<IconBadge icon={FileSpreadsheet} />} />
       </RowGroup>
       <SegmentedControl options={TABS} value={tab} onChange={setTab} />
     </Column>
@@ -54,7 +48,13 @@ export function ImportPreviewScreen({ fileName, detectedTable, onChangeFile }: I
   return (
     <Screen
       scrollable={false}
-      header={<ScreenHeader title="Review import" leading="close" />}
+      header={
+        <ScreenHeader
+          title="Review import"
+          leading="close"
+          action={<IconButton icon={FolderOpen} label="Change file" onPress={onChangeFile} />}
+        />
+      }
       footer={<ImportFooter selectedCandidates={preview.candidates.filter(isSelected)} hasNames={hasNames} />}
     >
       {tab === 'students' ? (
@@ -69,5 +69,5 @@ export function ImportPreviewScreen({ fileName, detectedTable, onChangeFile }: I
 function describePreview({ candidates, errors, columns }: ImportPreview): string {
   const rowCountText = formatCount(candidates.length + errors.length, 'row');
   const mappedCount = columns.filter((column) => column.field).length;
-  return `${rowCountText} · ${mappedCount} of ${formatCount(columns.length, 'column')}`;
+  return `${rowCountText} · ${mappedCount} of ${formatCount(columns.length, 'column')} used`;
 }

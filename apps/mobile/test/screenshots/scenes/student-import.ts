@@ -1,3 +1,5 @@
+import { failStorageWrites } from '../fail-storage-writes';
+
 const ROSTER_CSV = `First Name,Last Name,Status,Email,Mobile Phone,Level,Birthday,Parent
 Sofia,Marchetti,Active,sofia@example.com,+1 555 010 0177,Under 12,2015-04-02,Giulia Marchetti
 Mia,Torres,Active,,,Advanced,2013-06-11,
@@ -43,6 +45,15 @@ export const scenes = [
     async prepare(phone) {
       await chooseRoster(phone);
       await phone.setConnected(false);
+      await phone.pressButton('Import 5 students');
+    },
+  },
+  {
+    name: 'import-failed-save',
+    phoneOptions: {},
+    async prepare(phone) {
+      await chooseRoster(phone);
+      await failStorageWrites(phone.page);
       await phone.pressButton('Import 5 students');
     },
   },
