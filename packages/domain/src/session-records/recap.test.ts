@@ -9,6 +9,7 @@ const PARAMETERS = {
   studentName: 'Mia Torres',
   professionalName: 'Dana Whitfield',
   display: { timeZone: 'America/New_York', today: '2027-01-12', uses24HourClock: true },
+  timeZoneLabel: 'New York',
 };
 
 test('a recap has every field and the next session, with local dates', () => {
@@ -26,6 +27,12 @@ test('a recap has every field and the next session, with local dates', () => {
     'Next session: Saturday, January 16 at 09:00',
     'Dana Whitfield',
   ]);
+});
+
+test('a recap names the time zone when the next session is online', () => {
+  const nextSession = buildSession({ startsAt: '2027-01-16T14:00:00.000Z', location: 'https://meet.example.com/mia' });
+
+  expect(formatSessionRecap({ ...PARAMETERS, nextSession })).toContain('January 16 at 09:00 (New York time)');
 });
 
 test('a recap has no heading for an empty field', () => {

@@ -1,4 +1,4 @@
-import type { Session } from '../sessions';
+import { isOnlineLocation, type Session } from '../sessions';
 import { formatLocalDate, formatTime, getLocalDate, getLocalDateTime, type DisplayContext } from '../time';
 import type { SessionRecordContent } from './session-record';
 
@@ -12,6 +12,8 @@ type RecapParameters = {
   studentName: string;
   professionalName: string;
   display: DisplayContext;
+  /** The name of `display.timeZone`, such as "New York". */
+  timeZoneLabel: string;
 };
 
 /** Returns the text that a student or guardian receives. Throws for a private record. */
@@ -24,13 +26,15 @@ export function formatSessionRecap(parameters: RecapParameters): string {
     record.summary,
     record.goals && `What we worked on:\n${record.goals}`,
     record.nextSteps && `Before next time:\n${record.nextSteps}`,
-    nextSession && formatNextSession(nextSession, display),
+    nextSession && formatNextSession(nextSession, parameters),
     professionalName,
   ];
   return paragraphs.filter(Boolean).join('\n\n');
 }
 
-function formatNextSession({ startsAt }: Session, display: DisplayContext): string {
+function formatNextSession({ startsAt, location }: Session, { display, timeZoneLabel }: RecapParameters): string {
   const { date, time } = getLocalDateTime(startsAt, display.timeZone);
-  return `Next session: ${formatLocalDate(date, DATE_PATTERN)} at ${formatTime(time, display)}`;
+  // The student of an online session may be in another zone.
+  const zoneSuffix = isOnlineLocation(location) ? ` (${timeZoneLabel} time)` : '';
+  return `Next session: ${formatLocalDate(date, DATE_PATTERN)} at ${formatTime(time, display)}${zoneSuffix}`;
 }

@@ -23,6 +23,22 @@ Match review`,
   );
 });
 
+test('writes a type and location that every session shares once', () => {
+  const sessions = [
+    buildSession({ startsAt: '2027-01-12T19:00:00.000Z', location: 'Court 2' }),
+    buildSession({ startsAt: '2027-01-19T19:00:00.000Z', location: 'Court 2' }),
+  ];
+
+  expect(formatSessions(sessions)).toBe(
+    `Upcoming sessions for Mia Torres
+
+• Tue, Jan 12, 14:00–15:00
+• Tue, Jan 19, 14:00–15:00
+
+Private lesson · Court 2`,
+  );
+});
+
 test('includes the link of an online session', () => {
   expect(formatSessions([buildSession({ location: 'https://meet.example.com/mia' })])).toContain(
     'https://meet.example.com/mia',

@@ -2,6 +2,7 @@ import { formatSessionRecap, type Session, type SessionRecordContent } from '@tu
 import { useAccount } from '../../account/account-context';
 import { useAdapters } from '../../adapters/adapters-context';
 import { useDisplay, useReplica } from '../../workspace';
+import { getTimeZoneLabel } from '../profile/time-zone-options';
 import { listUpcomingSessions } from '../sessions/selectors';
 
 export function useShareRecap(): (session: Session, record: SessionRecordContent) => Promise<void> {
@@ -19,6 +20,7 @@ export function useShareRecap(): (session: Session, record: SessionRecordContent
       studentName: replica.getRow('students', session.studentId).name,
       professionalName: professional.name,
       display,
+      timeZoneLabel: getTimeZoneLabel(display.timeZone),
     });
     return device.shareText(recap);
   };
