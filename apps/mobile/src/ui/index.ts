@@ -9,6 +9,7 @@ export * from './choice-chip';
 export * from './credit-meter';
 export * from './dark-theme-scope';
 export * from './date-time-rows';
+export * from './editor-loading-screen';
 export * from './empty-state';
 export * from './floating-button';
 export * from './icon';

@@ -1,4 +1,4 @@
-import { formatSharedMessage, type Message } from '@tutor/domain';
+import { formatSharedMessage, MESSAGE_KIND_LABELS, type Message } from '@tutor/domain';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
@@ -8,7 +8,6 @@ import { useAccount } from '../../account/account-context';
 import { useAdapters } from '../../adapters/adapters-context';
 import { ActionSheet, useOverlays } from '../../ui';
 import { useEnqueueMutation, useReplica } from '../../workspace';
-import { MESSAGE_KIND_DISPLAY } from './message-kinds';
 import { deleteMessageMutation } from './mutations';
 
 export function MessageActionsSheet({ message, onClose }: { message: Message; onClose: () => void }): ReactElement {
@@ -17,7 +16,7 @@ export function MessageActionsSheet({ message, onClose }: { message: Message; on
   const enqueueMutation = useEnqueueMutation();
   const professionalName = useAccount().professional.name;
   const studentName = useReplica().getRow('students', message.studentId).name;
-  const { label } = MESSAGE_KIND_DISPLAY[message.kind];
+  const label = MESSAGE_KIND_LABELS[message.kind];
 
   async function deleteMessage(): Promise<void> {
     const isConfirmed = await requestConfirmation({

@@ -1,10 +1,17 @@
-import { formatMonthDay, formatRelativeInstant, getLocalDate, type Instant, type Message } from '@tutor/domain';
+import {
+  formatMonthDay,
+  formatRelativeInstant,
+  getLocalDate,
+  MESSAGE_KIND_LABELS,
+  type Instant,
+  type Message,
+} from '@tutor/domain';
 import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Card, IconButton, Row, SPACING, StatusChip, Text } from '../../ui';
 import { useDisplay, useReplica } from '../../workspace';
 import { SyncMark } from '../sync-status/sync-mark';
@@ -15,21 +22,23 @@ type MessageCardProps = { message: Message; onOpenActions: (message: Message) =>
 
 export function MessageCard({ message, onOpenActions }: MessageCardProps): ReactElement {
   const display = useDisplay();
-  const { label, tone } = MESSAGE_KIND_DISPLAY[message.kind];
+  const label = MESSAGE_KIND_LABELS[message.kind];
   return (
     <Card>
-      <Row style={styles.header}>
-        <StatusChip label={label} tone={tone} />
+      <Row>
+        <StatusChip label={label} tone={MESSAGE_KIND_DISPLAY[message.kind].tone} />
         <Text variant="secondary" color="onSurfaceVariant" style={styles.date}>
           {formatRelativeInstant(message.createdAt, display)}
         </Text>
         <SyncMark rowId={message.id} />
-        <IconButton
-          icon={Ellipsis}
-          label={`${label} options`}
-          color="onSurfaceVariant"
-          onPress={() => onOpenActions(message)}
-        />
+        <View style={styles.options}>
+          <IconButton
+            icon={Ellipsis}
+            label={`${label} options`}
+            color="onSurfaceVariant"
+            onPress={() => onOpenActions(message)}
+          />
+        </View>
       </Row>
       <Text>{message.body}</Text>
       <LinkButtons message={message} />
@@ -69,6 +78,6 @@ function LinkButtons({ message }: { message: Message }): ReactElement | null {
 
 const styles = StyleSheet.create({
   // The button's touch target extends into the card's padding, so the row is only as tall as the chip.
-  header: { marginVertical: -SPACING.sm, marginRight: -SPACING.sm },
+  options: { marginVertical: -SPACING.sm, marginRight: -SPACING.sm },
   date: { flex: 1 },
 });

@@ -1,9 +1,8 @@
 import { getChangedFields } from '@tutor/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { NotFoundScreen } from '../../ui';
+import { EditorLoadingScreen, NotFoundScreen } from '../../ui';
 import { useEnqueueMutation, useIsReplicaComplete, useNewRowId, useRejectedInput, useReplica } from '../../workspace';
-import { EditorLoadingScreen } from '../session-records/editor-loading-screen';
 import { MessageForm } from './message-form';
 import { createMessageMutation, updateMessageMutation } from './mutations';
 

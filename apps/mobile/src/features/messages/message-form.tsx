@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { LIMITS, MESSAGE_KINDS, type MessageContent, type Student } from '@tutor/domain';
+import { LIMITS, MESSAGE_KIND_LABELS, MESSAGE_KINDS, type MessageContent, type Student } from '@tutor/domain';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
@@ -29,7 +29,7 @@ export function MessageForm({ title, student, initialContent, onSubmit }: Messag
   const form = useForm({ resolver: valibotResolver(messageSchema), defaultValues: getFormValues(initialContent) });
   const { control, setValue } = form;
   const [selectedKind, sessionId, videoId] = useWatch({ control, name: ['kind', 'sessionId', 'videoId'] });
-  const { label, placeholder } = MESSAGE_KIND_DISPLAY[selectedKind];
+  const submitLabel = `Save ${MESSAGE_KIND_LABELS[selectedKind].toLowerCase()}`;
 
   /** Saves the links that the form shows: one whose row is gone is shown as "None". */
   function saveMessage(content: MessageContent): Promise<void> {
@@ -38,7 +38,7 @@ export function MessageForm({ title, student, initialContent, onSubmit }: Messag
   }
 
   return (
-    <FormScreen title={title} submitLabel={`Save ${label.toLowerCase()}`} form={form} onSubmit={saveMessage}>
+    <FormScreen title={title} submitLabel={submitLabel} form={form} onSubmit={saveMessage}>
       <RowGroup>
         <ListRow
           leading={<Avatar person={student} />}
@@ -51,7 +51,7 @@ export function MessageForm({ title, student, initialContent, onSubmit }: Messag
           <ChoiceChip
             key={kind}
             grow
-            label={MESSAGE_KIND_DISPLAY[kind].label}
+            label={MESSAGE_KIND_LABELS[kind]}
             selected={kind === selectedKind}
             onPress={() => setValue('kind', kind, { shouldDirty: true })}
           />
@@ -61,7 +61,7 @@ export function MessageForm({ title, student, initialContent, onSubmit }: Messag
         control={control}
         name="body"
         label="Message"
-        placeholder={placeholder}
+        placeholder={MESSAGE_KIND_DISPLAY[selectedKind].placeholder}
         multiline
         autoFocus={!initialContent.body}
       />

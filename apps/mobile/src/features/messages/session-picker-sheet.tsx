@@ -1,10 +1,9 @@
-import { formatRelativeInstant, getDayInterval } from '@tutor/domain';
+import { formatRelativeInstant, getDayInterval, STATUS_LABELS } from '@tutor/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
 import { EmptyState, SegmentedControl } from '../../ui';
 import { useDisplay, useReplica } from '../../workspace';
 import { sortSessions } from '../sessions/selectors';
-import { SESSION_STATUS_CHIPS } from '../sessions/session-status-chip';
 import { LinkPickerSheet, type LinkPickerProps } from './link-picker-sheet';
 
 const PERIOD_OPTIONS = [
@@ -33,7 +32,7 @@ export function SessionPickerSheet({ studentId, ...pickerProps }: LinkPickerProp
       rows={sessionsByPeriod[period]}
       describeRow={({ startsAt, type, status }) => ({
         title: formatRelativeInstant(startsAt, display),
-        subtitle: `${type} · ${SESSION_STATUS_CHIPS[status].label}`,
+        subtitle: `${type} · ${STATUS_LABELS[status]}`,
       })}
       filter={<SegmentedControl options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />}
       emptyState={

@@ -134,3 +134,41 @@ test('a message is deleted after confirmation', async () => {
 
   await waitFor(async () => expect(await fetchRows(phone.client, 'messages')).toEqual([]));
 });
+
+test('a rejected edit opens in the editor with its text', async () => {
+  const phone = await chooseMessageAction('Edit');
+  const [message] = await fetchRows(phone.client, 'messages');
+  await fillField('Message', 'From this phone');
+  await phone.setConnected(false);
+  await pressButton('Save note');
+  await app.server.call('setNow', '2027-01-12T08:05:00Z');
+  await phone.client.patch(`/v1/messages/${message.id}`, { body: 'From the tablet' });
+  await phone.setConnected(true);
+  await pressButton("1 change didn't sync");
+
+  await pressButton('Edit');
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('From this phone');
+});
+
+test('a message that was rejected because its video is deleted is saved without the link', async () => {
+  const phone = await app.createPhone();
+  const video = await createVideo(phone.client);
+  await launchThread(phone, video);
+  await screen.findByText('Nothing in the thread yet');
+  await phone.setConnected(false);
+  await phone.openPath(`/messages/new?studentId=${video.studentId}&videoId=${video.id}`);
+  await fillField('Message', 'Watch the toss');
+  await pressButton('Save note');
+  await phone.client.delete(`/v1/videos/${video.id}`);
+  await phone.setConnected(true);
+  await pressButton("1 change didn't sync");
+  await pressButton('Edit');
+  await screen.findByRole('button', { name: 'Video, None' });
+
+  await pressButton('Save note');
+
+  await waitFor(async () =>
+    expect(await fetchRows(phone.client, 'messages')).toMatchObject([{ body: 'Watch the toss', videoId: null }]),
+  );
+});

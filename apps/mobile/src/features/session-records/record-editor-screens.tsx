@@ -1,9 +1,8 @@
 import { getChangedFields, type Session, type SessionRecordContent } from '@tutor/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { NotFoundScreen, useOverlays } from '../../ui';
+import { EditorLoadingScreen, NotFoundScreen, useOverlays } from '../../ui';
 import { useEnqueueMutation, useIsReplicaComplete, useNewRowId, useRejectedInput, useReplica } from '../../workspace';
-import { EditorLoadingScreen } from './editor-loading-screen';
 import { createRecordMutation, updateRecordMutation } from './mutations';
 import { RecordForm } from './record-form';
 import { useShareRecap } from './use-share-recap';

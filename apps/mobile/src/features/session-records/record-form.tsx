@@ -5,8 +5,7 @@ import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type Reac
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 import { createOptionalTextSchema, createRequiredTextSchema, FormScreen } from '../../forms';
-import { Banner } from '../../ui';
-import { EditorLoadingScreen } from './editor-loading-screen';
+import { Banner, EditorLoadingScreen } from '../../ui';
 import { isEmptyDraft, type RecordDraft, type RecordFormValues } from './record-drafts';
 import { RecordFields } from './record-fields';
 import { UnsavedRecordSheet } from './unsaved-record-sheet';

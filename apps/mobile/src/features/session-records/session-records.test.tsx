@@ -101,6 +101,41 @@ describe('the record editor', () => {
   });
 });
 
+describe('a rejected edit', () => {
+  /** Changes the summary offline at 08:00, while another device changes it and the next steps at 08:05. */
+  async function openRejectedEdit() {
+    const { phone, record } = await launchSessionWithRecord();
+    await pressButton('Edit record');
+    await fillField('Summary', 'From this phone');
+    await phone.setConnected(false);
+    await pressButton('Save record');
+    await app.server.call('setNow', '2027-01-12T08:05:00Z');
+    await phone.client.patch(`/v1/session-records/${record.id}`, { summary: 'From the tablet', nextSteps: 'Serves' });
+    await phone.setConnected(true);
+    await pressButton("1 change didn't sync");
+    await pressButton('Edit');
+    return phone;
+  }
+
+  test('opens in the editor with its text', async () => {
+    await openRejectedEdit();
+
+    expect(await screen.findByLabelText('Summary')).toHaveDisplayValue('From this phone');
+  });
+
+  test("is saved without reverting the other device's other fields", async () => {
+    const phone = await openRejectedEdit();
+
+    await pressButton('Save record');
+
+    await waitFor(async () =>
+      expect(await fetchRows(phone.client, 'sessionRecords')).toMatchObject([
+        { summary: 'From this phone', nextSteps: 'Serves' },
+      ]),
+    );
+  });
+});
+
 describe('a draft', () => {
   test('survives the app being closed', async () => {
     const { phone, session } = await launchRecordEditor();

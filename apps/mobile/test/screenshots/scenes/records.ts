@@ -1,21 +1,32 @@
 import { randomUUID } from 'node:crypto';
-import { fetchRows } from '../../../../server/test/factories';
 import { createMessage, createRecord } from '../../../../server/test/record-factories';
+import { fetchDemoSession, openDemoSession } from '../demo-sessions';
+import { failStorageWrites } from '../fail-storage-writes';
 
 const SUMMARY = 'Held 12-ball backhand rallies. The split step is still late on fast feeds.';
 
-/** Mia's session at 2:00 PM today. */
-async function fetchDemoSession(phone) {
-  return (await fetchRows(phone.client, 'sessions')).find(({ startsAt }) => startsAt === '2027-01-12T19:00:00.000Z');
-}
-
 async function openRecordEditor(phone) {
-  await phone.openPath(`/sessions/${(await fetchDemoSession(phone)).id}`);
+  await openDemoSession(phone, 'Mia Torres');
   await phone.pressButton('Add record');
 }
 
 function fillField(phone, label, text) {
   return phone.page.getByLabel(label, { exact: true }).fill(text);
+}
+
+/** The offline edit loses to a later edit from another device. */
+async function openRejectedEdit(phone) {
+  const session = await fetchDemoSession(phone, 'Mia Torres');
+  const record = await createRecord(phone.client, { sessionId: session.id });
+  await phone.openPath(`/sessions/${session.id}`);
+  await phone.pressButton('Edit record');
+  await fillField(phone, 'Summary', SUMMARY);
+  await phone.setConnected(false);
+  await phone.pressButton('Save record');
+  await phone.client.patch(`/v1/session-records/${record.id}`, { summary: 'Edited on the tablet.' });
+  await phone.server.call('runSql', `update session_records set updated_at = '2027-01-13' where id = '${record.id}'`);
+  await phone.setConnected(true);
+  await phone.pressButton("1 change didn't sync");
 }
 
 export const scenes = [
@@ -69,7 +80,7 @@ export const scenes = [
   {
     name: 'session-records',
     async prepare(phone) {
-      const { id: sessionId, studentId } = await fetchDemoSession(phone);
+      const { id: sessionId, studentId } = await fetchDemoSession(phone, 'Mia Torres');
       await createRecord(phone.client, {
         sessionId,
         summary: SUMMARY,
@@ -90,6 +101,23 @@ export const scenes = [
       await fillField(phone, 'Summary', SUMMARY);
       await phone.pressButton('Save record');
       await phone.page.getByText('Add to thread').scrollIntoViewIfNeeded();
+    },
+  },
+  { name: 'record-rejected', prepare: openRejectedEdit },
+  {
+    name: 'record-editor-rejected-edit',
+    async prepare(phone) {
+      await openRejectedEdit(phone);
+      await phone.pressButton('Edit');
+    },
+  },
+  {
+    name: 'record-editor-failed-save',
+    async prepare(phone) {
+      await openRecordEditor(phone);
+      await fillField(phone, 'Summary', SUMMARY);
+      await failStorageWrites(phone.page);
+      await phone.pressButton('Save record');
     },
   },
   { name: 'record-not-found', phoneOptions: {}, prepare: (phone) => phone.openPath(`/records/${randomUUID()}/edit`) },

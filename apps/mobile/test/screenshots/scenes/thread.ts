@@ -59,6 +59,20 @@ export const scenes = [
     },
   },
   {
+    name: 'message-rejected',
+    async prepare(phone) {
+      const { id } = await createLinkedMessage(phone);
+      await phone.openPath(`/messages/${id}/edit`);
+      await phone.page.getByLabel('Message', { exact: true }).fill('The knee bend is deeper than in November.');
+      await phone.setConnected(false);
+      await phone.pressButton('Save update');
+      await phone.client.patch(`/v1/messages/${id}`, { body: 'Edited on the tablet.' });
+      await phone.server.call('runSql', `update messages set updated_at = '2027-01-13' where id = '${id}'`);
+      await phone.setConnected(true);
+      await phone.pressButton("1 change didn't sync");
+    },
+  },
+  {
     name: 'message-editor-session-picker',
     async prepare(phone) {
       await phone.openPath(`/messages/new?studentId=${MIA_ID}`);

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { Screen, ScreenHeader, Skeleton } from '../../ui';
+import { Screen } from './screen';
+import { ScreenHeader } from './screen-header';
+import { Skeleton } from './skeleton';
 
-/** Shown for the moment in which an editor's row or draft is still being read from storage. */
+/** Shown while an editor's initial values are being read from storage. */
 export function EditorLoadingScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader leading="close" />}>
