@@ -15,6 +15,14 @@ export async function recordClip() {
   await screen.findByLabelText('Video preview');
 }
 
+/** Records the fake camera's 30-second clip for Mia Torres, from the Videos tab. */
+export async function saveRecording() {
+  await pressButton('Record');
+  await recordClip();
+  await pressButton('Save video');
+  await pressButton(/Mia Torres/);
+}
+
 export async function chooseFromGallery() {
   await pressButton('Upload');
   await pressButton(/^Choose from gallery/);

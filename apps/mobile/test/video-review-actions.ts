@@ -45,12 +45,3 @@ export async function scrubToFraction(label, fraction) {
   await setViewSize(label, { width: 316, height: 52 });
   await dragFinger(label, { x: 8 }, { x: 8 + fraction * 300 });
 }
-
-/** Records the fake camera's 30-second clip from the Videos tab. */
-export async function recordVideo(studentName) {
-  await pressButton('Record');
-  await pressButton('Start recording');
-  await pressButton('Stop recording');
-  await pressButton('Save video');
-  await pressButton(studentName);
-}

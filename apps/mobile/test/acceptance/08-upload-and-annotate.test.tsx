@@ -3,7 +3,8 @@ import { createStudent, fetchRows } from '../../../server/test/factories';
 import { waitUntil } from '../../../server/test/wait-until';
 import { setUpApp } from '../set-up-app';
 import { fillField, pressButton, pressControl, runUserAction } from '../user-actions';
-import { recordVideo, waitForPlayer } from '../video-review-actions';
+import { saveRecording } from '../video-actions';
+import { waitForPlayer } from '../video-review-actions';
 
 const app = setUpApp();
 
@@ -13,7 +14,7 @@ test('acceptance 8: a recorded clip becomes ready, and tapping its note at 0:12 
   await phone.launchApp();
   await pressControl('tab', 'Videos');
 
-  await recordVideo(/Mia Torres/);
+  await saveRecording();
   await pressButton(/Mia Torres.*0:30, Ready/);
 
   const player = await waitForPlayer(phone);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { fetchRows } from '../../../server/test/factories';
 import { setUpApp } from '../set-up-app';
 import { pressButton } from '../user-actions';
-import { createPhoneWithStudent, findVideoRow, recordClip } from '../video-actions';
+import { createPhoneWithStudent, findVideoRow, saveRecording } from '../video-actions';
 
 const app = setUpApp();
 
@@ -21,10 +21,7 @@ test('acceptance 10: a clip recorded offline survives a restart and uploads afte
   const phone = await createPhoneWithStudent(app);
   await phone.launchApp('/videos');
   await phone.setConnected(false);
-  await pressButton('Record');
-  await recordClip();
-  await pressButton('Save video');
-  await pressButton(/Mia Torres/);
+  await saveRecording();
   await findVideoRow('Waiting');
   await phone.restartApp('/videos');
   await findVideoRow('Waiting');

@@ -1,5 +1,5 @@
 import { formatMonthDay, getLocalDate, type Video } from '@tutor/domain';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
@@ -18,6 +18,12 @@ export function ReviewHeader({ video }: { video: Video }): ReactElement {
   const shareVideo = useShareVideo(video);
   const deleteVideo = useDeleteVideo();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const navigation = useNavigation();
+
+  function closeReview(): void {
+    // Retry after a failed deletion runs on another screen.
+    if (navigation.isFocused()) closeScreen();
+  }
 
   const actions: SheetAction[] = [
     { label: 'Compare with another video', icon: Columns2, onPress: () => router.push(`/videos/${video.id}/compare`) },
@@ -31,9 +37,7 @@ export function ReviewHeader({ video }: { video: Video }): ReactElement {
       label: 'Delete video',
       icon: Trash,
       isDestructive: true,
-      async onPress() {
-        if (await deleteVideo(video)) closeScreen();
-      },
+      onPress: () => deleteVideo(video, closeReview),
     },
   ];
 

@@ -1,3 +1,4 @@
+import { clampNumber } from '@tutor/domain';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -7,6 +8,8 @@ import { useLayoutSize } from './use-layout-size';
 
 const DEFAULT_ASPECT_RATIO = 16 / 9;
 const MAX_PLAYER_HEIGHT_FRACTION = 0.52;
+/** The controls and about three rows of the list. */
+const MIN_HEIGHT_BELOW_PLAYER = 270;
 
 type ReviewLayoutProps = {
   aspectRatio: number | null;
@@ -22,7 +25,8 @@ export function ReviewLayout({ aspectRatio, isDrawing, player, controls, list }:
   const [size, handleLayout] = useLayoutSize();
   const [isEnlarged, setIsEnlarged] = useState(false);
   const fullHeight = size.width / (aspectRatio ?? DEFAULT_ASPECT_RATIO);
-  const playerHeight = Math.min(fullHeight, size.height * MAX_PLAYER_HEIGHT_FRACTION);
+  const maxHeight = Math.min(size.height * MAX_PLAYER_HEIGHT_FRACTION, size.height - MIN_HEIGHT_BELOW_PLAYER);
+  const playerHeight = clampNumber(fullHeight, 0, maxHeight);
   const isListVisible = !isDrawing && !isEnlarged;
   const canResize = !isDrawing && (isEnlarged || playerHeight < fullHeight);
 

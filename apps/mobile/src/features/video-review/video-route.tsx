@@ -1,9 +1,7 @@
 import type { Video } from '@tutor/domain';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
-import { getErrorMessage } from '../../api/error-messages';
 import { DarkThemeScope, NotFoundScreen, Screen, ScreenHeader, Skeleton } from '../../ui';
-import { OverlayHost } from '../../ui/overlay-host';
 import { useIsReplicaComplete, useReplica } from '../../workspace';
 
 // From iOS 26 a swipe anywhere goes back by default, which would take over scrubbing. The edge swipe still works.
@@ -16,10 +14,7 @@ export function VideoRoute({ Content }: { Content: ComponentType<{ video: Video 
   return (
     <DarkThemeScope>
       <Stack.Screen options={SCREEN_OPTIONS} />
-      {/* A host inside the scope makes confirmations dark too. */}
-      <OverlayHost getErrorMessage={getErrorMessage}>
-        {video ? <Content key={video.id} video={video} /> : <MissingVideoScreen />}
-      </OverlayHost>
+      {video ? <Content key={video.id} video={video} /> : <MissingVideoScreen />}
     </DarkThemeScope>
   );
 }

@@ -5,25 +5,25 @@ import { useEnqueueMutation, useReplica } from '../../workspace';
 import { deleteVideoMutation } from './mutations';
 import { useVideoServices } from './video-services';
 
-/** The returned function asks first, and resolves to whether the video was deleted. */
-export function useDeleteVideo(): (video: Video) => Promise<boolean> {
+/** The returned function asks first. `onConfirm` runs before the video leaves the replica. */
+export function useDeleteVideo(): (video: Video, onConfirm?: () => void) => Promise<void> {
   const replica = useReplica();
   const enqueueMutation = useEnqueueMutation();
   const { localVideos } = useVideoServices();
   const { requestConfirmation, showSnackbar } = useOverlays();
 
-  return async ({ id }) => {
+  return async ({ id }, onConfirm) => {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this video?',
       message: `${describeDeletedContent(replica, id)} will be deleted from all your devices. This can't be undone.`,
       confirmLabel: 'Delete video',
       isDestructive: true,
     });
-    if (!isConfirmed) return false;
+    if (!isConfirmed) return;
+    onConfirm?.();
     await enqueueMutation(deleteVideoMutation, { id });
     await localVideos.deleteVideo(id);
     showSnackbar({ message: 'Video deleted' });
-    return true;
   };
 }
 

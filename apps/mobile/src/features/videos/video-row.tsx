@@ -7,7 +7,7 @@ import {
   type Video,
 } from '@tutor/domain';
 import { router } from 'expo-router';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, IconButton, MIN_TOUCH_SIZE, Row, SPACING, StatusChip, Text, Touchable } from '../../ui';
@@ -46,8 +46,8 @@ export const VideoRow = memo(function VideoRow({ video, showsStudent, onOpenActi
       >
         <VideoThumbnail video={video} />
         <Column grow gap="sm">
-          <View style={styles.heading}>
-            <Text variant="rowTitle" numberOfLines={2}>
+          <View>
+            <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
               {showsStudent ? name : dayText}
             </Text>
             <Text variant="secondary" color="onSurfaceVariant">
@@ -65,7 +65,7 @@ export const VideoRow = memo(function VideoRow({ video, showsStudent, onOpenActi
       </Touchable>
       <View style={styles.actions}>
         <IconButton
-          icon={EllipsisVertical}
+          icon={Ellipsis}
           label="Video options"
           color="onSurfaceVariant"
           onPress={() => onOpenActions(video.id)}
@@ -82,7 +82,7 @@ export const VideoRow = memo(function VideoRow({ video, showsStudent, onOpenActi
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
-  heading: { paddingRight: MIN_TOUCH_SIZE - SPACING.xl },
-  actions: { position: 'absolute', top: SPACING.xxs, right: 0 },
+  title: { paddingRight: MIN_TOUCH_SIZE - SPACING.lg },
+  actions: { position: 'absolute', top: SPACING.xxs, right: SPACING.xxs },
   uploadStatus: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
 });

@@ -33,6 +33,7 @@ export const scenes = [
   },
   {
     name: 'preview',
+    isPopulated: true,
     async prepare(phone) {
       await phone.openPath(RECORDER_PATH);
       await recordClip(phone);

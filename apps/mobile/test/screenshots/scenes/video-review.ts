@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createStudent, fetchRows } from '../../../../server/test/factories';
-import { createReadyVideo, createVideo, PORTRAIT_CLIP } from '../../../../server/test/fixtures/video-fixtures';
+import {
+  createReadyVideo,
+  createVideo,
+  PORTRAIT_CLIP,
+  readFixture,
+  uploadVideo,
+} from '../../../../server/test/fixtures/video-fixtures';
 import { createAnnotation } from '../../../../server/test/video-review-factories';
 import {
   drawKneeAngle,
@@ -10,6 +16,7 @@ import {
   uploadFromGallery,
   waitForPlayer,
 } from '../../browser/video-page';
+import { failStorageWrites } from '../fail-storage-writes';
 
 const CIRCLE_POINTS = Array.from({ length: 21 }, (_, index) => ({
   x: 0.7 + 0.09 * Math.cos(index / 3),
@@ -45,6 +52,11 @@ function createSourceScene(name, handleRoute, prepare) {
   };
 }
 
+async function typeNote(phone) {
+  await phone.pressButton('Add note at current time');
+  await phone.page.getByLabel('Note', { exact: true }).fill('Check the ready position');
+}
+
 async function alignVideos(phone, video) {
   await phone.openPath(`/videos/${video.id}/compare`);
   await phone.pressButton(/\d notes?$/);
@@ -75,12 +87,33 @@ export const scenes = [
   },
   createReviewScene('review-analyses', (phone) => phone.page.getByRole('tab', { name: 'Analyses' }).click()),
   createReviewScene('review-menu', (phone) => phone.pressButton('Video options')),
-  createReviewScene('review-drawing', async (phone) => {
-    await drawKneeAngle(phone);
-    await phone.page.getByRole('tab', { name: 'Freehand' }).click();
-    await drawStroke(phone.page, CIRCLE_POINTS);
-  }),
+  createReviewScene(
+    'review-drawing',
+    async (phone) => {
+      await drawKneeAngle(phone);
+      await phone.page.getByRole('tab', { name: 'Freehand' }).click();
+      await drawStroke(phone.page, CIRCLE_POINTS);
+    },
+    { isPopulated: true },
+  ),
   createReviewScene('note-editor', (phone) => phone.pressButton('Add note at current time')),
+  createReviewScene('note-discard', async (phone) => {
+    await typeNote(phone);
+    await phone.page.getByLabel('Close sheet').click({ position: { x: 100, y: 100 } });
+  }),
+  createReviewScene('note-failed-save', async (phone) => {
+    await typeNote(phone);
+    await failStorageWrites(phone.page);
+    await phone.pressButton('Save note');
+  }),
+  createReviewScene('note-deleted', async (phone) => {
+    await phone.pressButton('Options for the note at 0:04');
+    await phone.pressButton('Delete note');
+  }),
+  createReviewScene('review-add-to-thread', async (phone) => {
+    await phone.pressButton('Video options');
+    await phone.pressButton('Add to thread');
+  }),
   createReviewScene('analysis-editor-field-errors', async (phone) => {
     await phone.page.getByRole('tab', { name: 'Analyses' }).click();
     await phone.pressButton('New analysis');
@@ -114,8 +147,7 @@ export const scenes = [
     (route) => route.abort(),
     async (phone) => {
       await phone.setConnected(false);
-      await phone.pressButton('Add note at current time');
-      await phone.page.getByLabel('Note', { exact: true }).fill('Check the ready position');
+      await typeNote(phone);
       await phone.pressButton('Save note');
     },
   ),
@@ -132,6 +164,14 @@ export const scenes = [
     name: 'review-not-uploaded',
     phoneOptions: {},
     prepare: async (phone) => phone.openPath(`/videos/${(await createVideo(phone.client)).id}`),
+  },
+  {
+    name: 'review-upload-failed',
+    phoneOptions: {},
+    async prepare(phone) {
+      const video = await uploadVideo(phone.client, readFixture('audio-only.mp4'));
+      await phone.openPath(`/videos/${video.id}`);
+    },
   },
   { name: 'review-not-found', phoneOptions: {}, prepare: (phone) => phone.openPath(`/videos/${randomUUID()}`) },
   {

@@ -58,6 +58,7 @@ export const scenes = [
       await phone.pressButton('Upload');
     },
   },
+  { name: 'upload-student', prepare: (phone) => chooseFromGallery(phone, LANDSCAPE_CLIP) },
   {
     name: 'upload-in-progress',
     async prepare(phone) {

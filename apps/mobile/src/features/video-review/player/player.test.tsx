@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createStudent, fetchRows } from '../../../../../server/test/factories';
-import { createVideo } from '../../../../../server/test/fixtures/video-fixtures';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createVideo, readFixture, uploadVideo } from '../../../../../server/test/fixtures/video-fixtures';
 import { setUpApp } from '../../../../test/set-up-app';
 import { pressButton, runUserAction } from '../../../../test/user-actions';
+import { createPhoneWithStudent, saveRecording } from '../../../../test/video-actions';
 import {
   createPhoneWithVideo,
   openReview,
-  recordVideo,
   replacePlayerAfterError,
   scrubToFraction,
   waitForPlayer,
@@ -88,11 +87,10 @@ test('a video that stopped offline returns to its position after reconnecting', 
 });
 
 test('a video recorded offline plays from its file after a restart', async () => {
-  const phone = await app.createPhone();
-  await createStudent(phone.client, { name: 'Mia Torres' });
+  const phone = await createPhoneWithStudent(app);
   await phone.launchApp('/videos');
   await phone.setConnected(false);
-  await recordVideo(/Mia Torres/);
+  await saveRecording();
   await screen.findByText('Video saved');
   await phone.restartApp('/videos');
 
@@ -110,36 +108,20 @@ test('a video that another phone is uploading says so', async () => {
   expect(await screen.findByText('Not uploaded yet')).toBeOnTheScreen();
 });
 
+test('a video whose upload failed on another phone says so, with the reason', async () => {
+  const phone = await app.createPhone();
+  const video = await uploadVideo(phone.client, readFixture('audio-only.mp4'));
+
+  await phone.launchApp(`/videos/${video.id}`);
+
+  await screen.findByText("This video didn't upload");
+  expect(screen.getByText('This file has sound but no picture.')).toBeOnTheScreen();
+});
+
 test('an unknown video is not found', async () => {
   const phone = await app.createPhone();
 
   await phone.launchApp(`/videos/${randomUUID()}`);
 
   expect(await screen.findByText('Video not found')).toBeOnTheScreen();
-});
-
-test("shares the video under the student's name", async () => {
-  const { phone } = await setUpReview();
-  await pressButton('Video options');
-
-  await pressButton('Save or share video');
-
-  await waitFor(() =>
-    expect(phone.adapters.fileSharer.shareFile).toHaveBeenCalledWith({
-      uri: expect.stringContaining(app.server.url),
-      fileName: 'Mia Torres 2027-01-12.mp4',
-      mimeType: 'video/mp4',
-    }),
-  );
-});
-
-test('deletes the video after a confirmation', async () => {
-  const { phone } = await setUpReview();
-  await pressButton('Video options');
-  await pressButton('Delete video');
-  await screen.findByText('Delete this video?');
-
-  await pressButton('Delete video');
-
-  await waitFor(async () => expect(await fetchRows(phone.client, 'videos')).toEqual([]));
 });

@@ -104,7 +104,7 @@ export function RecordingPreviewScreen({ recording, onRetake }: RecordingPreview
           onPress={() => setPickerPurpose('change')}
         />
       </RowGroup>
-      <Row>
+      <Row align="stretch">
         <Button grow variant="neutral" icon={RotateCcw} label="Retake" onPress={retakeRecording} />
         <Button grow label="Save video" disabled={!clip} loading={isSaving} onPress={requestSave} />
       </Row>
