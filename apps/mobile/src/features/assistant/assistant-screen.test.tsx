@@ -213,6 +213,14 @@ describe('the context', () => {
     expect(await screen.findByText(/^Summary to/)).toHaveTextContent('Summary to share');
   });
 
+  test('offers a summary of the last session when the attached one has no record', async () => {
+    const phone = await app.createPhone();
+
+    await phone.launchApp(`/assistant?sessionId=${(await createSession(phone.client)).id}`);
+
+    expect(await screen.findByRole('button', { name: 'Summarize the last session' })).toBeOnTheScreen();
+  });
+
   test('is kept while another tab is open', async () => {
     const phone = await app.createPhone();
     await phone.launchApp(`/assistant?studentId=${(await createStudent(phone.client)).id}`);

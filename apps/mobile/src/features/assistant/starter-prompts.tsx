@@ -6,11 +6,14 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ChoiceChip, Column, IconBadge, ListRow, RowGroup, SPACING, Text, type IconSource } from '../../ui';
+import { useReplica } from '../../workspace';
+import { listSessionRecords } from '../session-records/selectors';
 import type { ContextRows } from './selectors';
 
 type StarterPrompt = { text: string; icon: IconSource };
 
-function listStarterPrompts(contextRows: ContextRows | null): StarterPrompt[] {
+function useStarterPrompts(contextRows: ContextRows | null): StarterPrompt[] {
+  const replica = useReplica();
   if (!contextRows) {
     return [
       { text: 'Find an hour tomorrow afternoon', icon: CalendarSearch },
@@ -18,8 +21,12 @@ function listStarterPrompts(contextRows: ContextRows | null): StarterPrompt[] {
       { text: 'Plan a first session', icon: Lightbulb },
     ];
   }
+  // Without a record of the attached session, the model would present an earlier session's record as this one.
+  const { session } = contextRows;
+  const hasSessionRecord =
+    session !== null && listSessionRecords(replica, session.id).some((record) => !record.private);
   return [
-    { text: contextRows.session ? 'Summarize this session' : 'Summarize the last session', icon: FileText },
+    { text: hasSessionRecord ? 'Summarize this session' : 'Summarize the last session', icon: FileText },
     { text: 'Plan the next session', icon: Lightbulb },
     { text: 'Write a progress update', icon: TrendingUp },
     { text: 'Find an hour next week', icon: CalendarSearch },
@@ -34,6 +41,7 @@ export function AssistantIntroduction({
   onSelect,
   canSend,
 }: StarterPromptsProps & { canSend: boolean }): ReactElement {
+  const prompts = useStarterPrompts(contextRows);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -55,7 +63,7 @@ export function AssistantIntroduction({
       </Column>
       {canSend && (
         <RowGroup>
-          {listStarterPrompts(contextRows).map(({ text, icon }) => (
+          {prompts.map(({ text, icon }) => (
             <ListRow key={text} icon={icon} title={text} trailing={null} onPress={() => onSelect(text)} />
           ))}
         </RowGroup>
@@ -66,6 +74,7 @@ export function AssistantIntroduction({
 
 /** The same prompts in one line, for a chat that already has turns. */
 export function StarterPromptChips({ contextRows, onSelect }: StarterPromptsProps): ReactElement {
+  const prompts = useStarterPrompts(contextRows);
   return (
     <ScrollView
       horizontal
@@ -74,7 +83,7 @@ export function StarterPromptChips({ contextRows, onSelect }: StarterPromptsProp
       style={styles.chips}
       contentContainerStyle={styles.chipsContent}
     >
-      {listStarterPrompts(contextRows).map(({ text }) => (
+      {prompts.map(({ text }) => (
         <ChoiceChip key={text} label={text} onPress={() => onSelect(text)} />
       ))}
     </ScrollView>
