@@ -5,7 +5,6 @@ import Target from 'lucide-react-native/icons/target';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button, Card, Column, Icon, ListRow, Row, RowGroup, Sheet, Text, type IconSource } from '../../ui';
 import { openStudentEditor } from './student-navigation';
 
@@ -51,10 +50,12 @@ export function StudentDetailsCard({ student }: { student: Student }): ReactElem
         {details.map(({ label, icon, values }) => (
           <Row key={label} align="flex-start">
             <Icon icon={icon} size={18} />
-            <Text variant="secondary" numberOfLines={2} style={styles.text}>
-              <Text variant="secondaryStrong" color="onSurfaceVariant">{`${label}: `}</Text>
-              {values.join(', ')}
-            </Text>
+            <Column grow>
+              <Text variant="secondary" numberOfLines={2}>
+                <Text variant="secondaryStrong" color="onSurfaceVariant">{`${label}: `}</Text>
+                {values.join(', ')}
+              </Text>
+            </Column>
           </Row>
         ))}
       </Card>
@@ -77,5 +78,3 @@ export function StudentDetailsCard({ student }: { student: Student }): ReactElem
     </>
   );
 }
-
-const styles = StyleSheet.create({ text: { flex: 1 } });

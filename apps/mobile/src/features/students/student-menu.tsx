@@ -7,7 +7,6 @@ import Share from 'lucide-react-native/icons/share';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
-import { useAccount } from '../../account/account-context';
 import { useAdapters } from '../../adapters/adapters-context';
 import { ActionSheet, type SheetAction } from '../../ui';
 import { useDisplay, useNow, useReplica } from '../../workspace';
@@ -23,11 +22,16 @@ export function StudentMenu({ student, onArchive, onClose }: StudentMenuProps): 
   const { device } = useAdapters();
   const { activateStudent } = useStudentStatusActions(student);
   const sessions = listUpcomingSessions(useReplica(), student.id, useNow());
-  const timeZoneLabel = getTimeZoneLabel(useAccount().professional.timezone);
+  const timeZoneLabel = getTimeZoneLabel(display.timeZone);
 
   const actions: (SheetAction | false)[] = [
     { label: 'Edit student', icon: Pencil, onPress: () => openStudentEditor(student) },
-    student.status === 'invited' && { label: 'Mark active', icon: UserCheck, onPress: activateStudent },
+    student.status === 'invited' && {
+      label: 'Mark active',
+      description: 'Or wait for their first completed session',
+      icon: UserCheck,
+      onPress: activateStudent,
+    },
     sessions.length > 0 && {
       label: 'Share upcoming sessions',
       icon: Share,

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createPackage, createSession, createStudent, fetchRow } from '../../../../server/test/factories';
+import { createRecord } from '../../../../server/test/record-factories';
 import { setUpApp } from '../../../test/set-up-app';
 import { pressButton, pressControl } from '../../../test/user-actions';
 
@@ -59,6 +60,31 @@ describe('content', () => {
     expect(rows[1]).toHaveAccessibleName(/Jan 25/);
     expect(rows[2]).toHaveAccessibleName(/Jan 11/);
     expect(rows[3]).toHaveAccessibleName(/Jan 4/);
+  });
+
+  test('lists the upcoming sessions after the third on request', async () => {
+    const phone = await app.createPhone();
+    const { id: studentId } = await createStudent(phone.client);
+    await Promise.all(
+      [18, 19, 20, 21, 22].map((day) =>
+        createSession(phone.client, { studentId, startsAt: `2027-01-${day}T10:00:00Z` }),
+      ),
+    );
+    await phone.launchApp(`/students/${studentId}`);
+
+    await pressButton('Show 2 more');
+
+    expect(await screen.findByRole('button', { name: /^Fri, Jan 22/ })).toBeOnTheScreen();
+  });
+
+  test("describes a session by its record's summary", async () => {
+    const phone = await app.createPhone();
+    const session = await createSession(phone.client);
+    await createRecord(phone.client, { sessionId: session.id, summary: 'Factored quadratics' });
+
+    await phone.launchApp(`/students/${session.studentId}`);
+
+    expect(await screen.findByText('Factored quadratics')).toBeOnTheScreen();
   });
 
   test('the Packages tab shows the used, booked and total sessions', async () => {

@@ -4,43 +4,48 @@ import {
   formatTime,
   formatWeekdayDate,
   getLocalDateTime,
+  STATUS_LABELS,
   type LocalDate,
   type Session,
 } from '@tutor/domain';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { COMPACT_MAX_FONT_SCALE, createThemedStyles, ListRow, RADII, SPACING, Text } from '../../ui';
-import { useDisplay } from '../../workspace';
-import { SESSION_STATUS_CHIPS, SessionStatusChip } from '../sessions/session-status-chip';
+import { Column, COMPACT_MAX_FONT_SCALE, createThemedStyles, RADII, Row, RowContainer, SPACING, Text } from '../../ui';
+import { useDisplay, useReplica } from '../../workspace';
+import { listSessionRecords } from '../session-records/selectors';
+import { SessionStatusChip } from '../sessions/session-status-chip';
 import { SyncMark } from '../sync-status/sync-mark';
 
-/** A session in a list that belongs to one student, so it leads with the date. */
+/** A session in a list that belongs to one student, so it leads with the date. A record's summary describes it. */
 export const StudentSessionRow = memo(function StudentSessionRow({ session }: { session: Session }): ReactElement {
   const display = useDisplay();
   const { id, startsAt, type, location, status } = session;
   const { date, time } = getLocalDateTime(startsAt, display.timeZone);
   const timeText = formatTime(time, display);
-  const description = location ? `${type} · ${formatLocation(location)}` : type;
+  const latestRecord = listSessionRecords(useReplica(), id).at(-1);
+  const description = latestRecord?.summary ?? (location ? `${type} · ${formatLocation(location)}` : type);
   return (
-    <ListRow
-      title={`${date === display.today ? 'Today' : formatLocalDate(date, 'ddd')}, ${timeText}`}
-      subtitle={description}
-      accessibilityLabel={[
-        formatWeekdayDate(date, display.today),
-        timeText,
-        description,
-        SESSION_STATUS_CHIPS[status].label,
-      ].join(', ')}
-      leading={<DateBadge date={date} today={display.today} />}
-      trailing={
-        <>
-          <SyncMark rowId={id} />
-          <SessionStatusChip status={status} />
-        </>
-      }
+    <RowContainer
+      accessibilityLabel={[formatWeekdayDate(date, display.today), timeText, description, STATUS_LABELS[status]].join(
+        ', ',
+      )}
       onPress={() => router.push(`/sessions/${id}`)}
-    />
+    >
+      <DateBadge date={date} today={display.today} />
+      <Column grow gap="xxs">
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="rowTitle">{`${date === display.today ? 'Today' : formatLocalDate(date, 'ddd')}, ${timeText}`}</Text>
+          <Row gap="xs">
+            <SyncMark rowId={id} />
+            <SessionStatusChip status={status} />
+          </Row>
+        </Row>
+        <Text variant="secondary" color="onSurfaceVariant" numberOfLines={2}>
+          {description}
+        </Text>
+      </Column>
+    </RowContainer>
   );
 });
 

@@ -1,6 +1,6 @@
-import type { Student } from '@tutor/domain';
+import type { Instant, Session, Student } from '@tutor/domain';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Button, CardList, EmptyState } from '../../ui';
 import { useNow, usePullToRefresh, useReplica } from '../../workspace';
 import { getSessionGroup, listStudentSessions, type SessionGroup } from './selectors';
@@ -8,20 +8,47 @@ import { openNewSession } from './student-navigation';
 import { StudentSessionRow } from './student-session-row';
 
 const SESSION_GROUP_TITLES: Record<SessionGroup, string> = { upcoming: 'Upcoming', past: 'Past' };
+const COLLAPSED_UPCOMING_COUNT = 3;
+
+type ListItem = { key: string; group: SessionGroup } & ({ session: Session } | { hiddenCount: number });
+
+/** Collapsing the later upcoming sessions keeps the past ones near the top when a whole term is booked. */
+function buildListItems(sessions: readonly Session[], now: Instant, isExpanded: boolean): ListItem[] {
+  const items: ListItem[] = sessions.map((session) => ({
+    key: session.id,
+    group: getSessionGroup(session, now),
+    session,
+  }));
+  const hiddenCount = items.filter(({ group }) => group === 'upcoming').length - COLLAPSED_UPCOMING_COUNT;
+  if (!isExpanded && hiddenCount > 1) {
+    items.splice(COLLAPSED_UPCOMING_COUNT, hiddenCount, { key: 'expand', group: 'upcoming', hiddenCount });
+  }
+  return items;
+}
 
 export function StudentSessionsTab({ student, header }: { student: Student; header: ReactElement }): ReactElement {
   const replica = useReplica();
   const now = useNow();
   const pullToRefresh = usePullToRefresh();
-  const sessions = useMemo(() => listStudentSessions(replica, student.id, now), [replica, student.id, now]);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const items = useMemo(
+    () => buildListItems(listStudentSessions(replica, student.id, now), now, isExpanded),
+    [replica, student.id, now, isExpanded],
+  );
   return (
     <CardList
       {...pullToRefresh}
       header={header}
-      items={sessions}
-      getKey={(session) => session.id}
-      getSectionTitle={(session) => SESSION_GROUP_TITLES[getSessionGroup(session, now)]}
-      renderItem={(session) => <StudentSessionRow session={session} />}
+      items={items}
+      getKey={({ key }) => key}
+      getSectionTitle={({ group }) => SESSION_GROUP_TITLES[group]}
+      renderItem={(item) =>
+        'session' in item ? (
+          <StudentSessionRow session={item.session} />
+        ) : (
+          <Button compact variant="text" label={`Show ${item.hiddenCount} more`} onPress={() => setIsExpanded(true)} />
+        )
+      }
       emptyState={
         <EmptyState icon={CalendarPlus} title="No sessions yet" message="Upcoming and past sessions appear here.">
           {student.status !== 'archived' && (

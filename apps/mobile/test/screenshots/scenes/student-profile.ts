@@ -1,5 +1,5 @@
 import { getDemoStudentId } from '../../../../server/dev/demo/demo-students';
-import { createPackage, createStudent } from '../../../../server/test/factories';
+import { createPackage, createSession, createStudent } from '../../../../server/test/factories';
 
 function openProfile(phone, name, tab = 'sessions') {
   return phone.openPath(`/students/${getDemoStudentId(name)}?tab=${tab}`);
@@ -17,7 +17,23 @@ async function openNewProfile(phone, tab) {
 
 export const scenes = [
   { name: 'student-packages', isPopulated: true, prepare: (phone) => openProfile(phone, 'Mia Torres', 'packages') },
-  { name: 'student-sessions', prepare: (phone) => openProfile(phone, 'Noah Kim') },
+  {
+    name: 'student-sessions',
+    isPopulated: true,
+    async prepare(phone) {
+      await createSession(phone.client, {
+        studentId: getDemoStudentId('Mia Torres'),
+        startsAt: '2027-03-02T19:00:00Z',
+      });
+      await openProfile(phone, 'Mia Torres');
+      await phone.page.getByRole('tab', { name: 'Sessions' }).evaluate((tab) => tab.scrollIntoView());
+    },
+  },
+  {
+    name: 'student-editor',
+    isPopulated: true,
+    prepare: (phone) => phone.openPath(`/students/${getDemoStudentId('Mia Torres')}/edit`),
+  },
   { name: 'student-sessions-empty', phoneOptions: {}, prepare: (phone) => openNewProfile(phone, 'sessions') },
   { name: 'student-packages-empty', phoneOptions: {}, prepare: (phone) => openNewProfile(phone, 'packages') },
   {
