@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { closeScreen, Screen, ScreenHeader } from '../ui';
 import { SubmitButton } from './submit-button';
@@ -20,7 +20,9 @@ type FormScreenProps<Values extends FieldValues, Output> = SubmissionOptions<Val
 export function FormScreen<Values extends FieldValues, Output>(props: FormScreenProps<Values, Output>): ReactElement {
   const { title, submitLabel, headerAction, onSaved = closeScreen, children } = props;
   const submission = useFormSubmission(props);
-  const { isDirty, isSaved } = submission;
+  const { isDirty, isSubmitting, isSaved } = submission;
+  // Saving renders the parent several times, which must not delay closing.
+  const deferredChildren = useDeferredValue(children);
   useDiscardPrompt(isDirty && !isSaved, props.onCloseWithChanges);
 
   // Navigating from an effect lets the discard prompt switch off first.
@@ -34,7 +36,7 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
       header={<ScreenHeader title={title} leading="close" action={headerAction} />}
       footer={<SubmitButton submission={submission} label={submitLabel} />}
     >
-      {children}
+      {isSubmitting || isSaved ? deferredChildren : children}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Sheet, useOverlays } from '../ui';
+import { Sheet, useOverlays, type ButtonVariant } from '../ui';
 import { SubmitButton } from './submit-button';
 import { DISCARD_CONFIRMATION } from './use-discard-prompt';
 import { useFormSubmission, type SubmissionOptions } from './use-form-submission';
@@ -10,13 +10,14 @@ type FormSheetProps<Values extends FieldValues, Output> = SubmissionOptions<Valu
   /** Replaces the visible title. */
   header?: ReactNode;
   submitLabel: string;
+  submitVariant?: ButtonVariant;
   onClose: () => void;
   children: ReactNode;
 };
 
 /** An editor in a sheet: Save above the keyboard, Retry after a failure, and a question before discarding changes. */
 export function FormSheet<Values extends FieldValues, Output>(props: FormSheetProps<Values, Output>): ReactElement {
-  const { title, header, submitLabel, onClose, children } = props;
+  const { title, header, submitLabel, submitVariant, onClose, children } = props;
   const { requestConfirmation } = useOverlays();
   const submission = useFormSubmission(props);
 
@@ -29,7 +30,7 @@ export function FormSheet<Values extends FieldValues, Output>(props: FormSheetPr
       title={title}
       header={header}
       onClose={() => void requestClose()}
-      footer={<SubmitButton submission={submission} label={submitLabel} />}
+      footer={<SubmitButton submission={submission} label={submitLabel} variant={submitVariant} />}
     >
       {children}
     </Sheet>
