@@ -17,7 +17,7 @@ import {
 import type { Availability, AvailabilityException } from './availability';
 
 /** Returns the weekly hours inside `range` as instants. Adjacent slots merge, also across midnight. */
-export function getSlotIntervals({ timeZone, availabilitySlots }: Availability, range: Interval): Interval[] {
+function getSlotIntervals({ timeZone, availabilitySlots }: Availability, range: Interval): Interval[] {
   const days = listZonedDays(getLocalDate(range.start, timeZone), getLocalDate(range.end, timeZone), timeZone);
   const intervals = days.flatMap((day) => {
     const weekday = getWeekday(day.date);
@@ -35,7 +35,7 @@ export function getExceptionInterval(exception: Omit<AvailabilityException, 'id'
 }
 
 /** Returns the time off inside `range` as instants. */
-export function getExceptionIntervals({ timeZone, availabilityExceptions }: Availability, range: Interval): Interval[] {
+function getExceptionIntervals({ timeZone, availabilityExceptions }: Availability, range: Interval): Interval[] {
   const startDate = getLocalDate(range.start, timeZone);
   const endDate = getLocalDate(range.end, timeZone);
   const intervals = availabilityExceptions

@@ -1,6 +1,6 @@
 import type { Session, UpdateSessionInput } from '../sessions';
 import { compareStrings } from '../text';
-import { addDays, countDaysBetween, getInstant, getLocalDateTime, getWeekday } from '../time';
+import { addDays, countDaysBetween, getInstant, getLocalDateTime, type LocalDateTime, getWeekday } from '../time';
 import type { UpdateSeriesInput } from './transitions';
 
 /** Returns the scheduled sessions of the series that start after `session`, in start order. */
@@ -18,10 +18,7 @@ type SeriesUpdateParameters = {
   timeZone: string;
 };
 
-/**
- * Extends an edit of `session` to the following sessions. A new local time applies to all of them. A new date moves
- * those on the same weekday, so moving Tuesday to Wednesday leaves the series' Thursdays in place.
- */
+/** Extends an edit of `session` to the following sessions. The result names only the sessions that the edit applies to. */
 export function buildSeriesUpdate({
   session,
   followingSessions,
@@ -31,16 +28,27 @@ export function buildSeriesUpdate({
   const { startsAt, ...details } = input;
   if (!startsAt) return { ...details, occurrences: [session, ...followingSessions].map(({ id }) => ({ id })) };
 
-  const previousStart = getLocalDateTime(session.startsAt, timeZone);
-  const nextStart = getLocalDateTime(startsAt, timeZone);
-  const dayOffset = countDaysBetween(previousStart.date, nextStart.date);
-  const followingOccurrences = followingSessions.map((followingSession) => {
-    const { id } = followingSession;
-    const { date, time } = getLocalDateTime(followingSession.startsAt, timeZone);
-    const nextDate = getWeekday(date) === getWeekday(previousStart.date) ? addDays(date, dayOffset) : date;
-    const nextTime = nextStart.time === previousStart.time ? time : nextStart.time;
-    const isMoved = nextDate !== date || nextTime !== time;
-    return isMoved ? { id, startsAt: getInstant(nextDate, nextTime, timeZone) } : { id };
-  });
-  return { ...details, occurrences: [{ id: session.id, startsAt }, ...followingOccurrences] };
+  const hasDetails = Object.keys(details).length > 0;
+  const move = { source: getLocalDateTime(session.startsAt, timeZone), target: getLocalDateTime(startsAt, timeZone) };
+  const occurrences: UpdateSeriesInput['occurrences'] = [{ id: session.id, startsAt }];
+  for (const { id, startsAt: currentStartsAt } of followingSessions) {
+    const movedStart = getMovedStart(getLocalDateTime(currentStartsAt, timeZone), move);
+    if (movedStart) occurrences.push({ id, startsAt: getInstant(movedStart.date, movedStart.time, timeZone) });
+    else if (hasDetails) occurrences.push({ id });
+  }
+  return { ...details, occurrences };
+}
+
+type StartMove = { source: LocalDateTime; target: LocalDateTime };
+
+/**
+ * Returns null when the move does not apply to `start`. A new date applies only to the same weekday, so moving
+ * Tuesdays to Wednesday leaves Thursdays unchanged. A new time alone also applies to other weekdays with the same time.
+ */
+function getMovedStart(start: LocalDateTime, { source, target }: StartMove): LocalDateTime | null {
+  const dayOffset = countDaysBetween(source.date, target.date);
+  if (getWeekday(start.date) === getWeekday(source.date)) {
+    return { date: addDays(start.date, dayOffset), time: target.time === source.time ? start.time : target.time };
+  }
+  return dayOffset === 0 && start.time === source.time ? { date: start.date, time: target.time } : null;
 }

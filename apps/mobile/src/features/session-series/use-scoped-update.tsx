@@ -26,21 +26,21 @@ export function useScopedUpdate(session: Session): ScopedUpdate {
   const isRejectedSeriesEdit = useRejectedInput(updateSeriesMutation) !== undefined;
   const [scopePrompt, requestScope] = usePrompt<{ sessionCount: number }, SeriesScope>();
 
-  async function chooseScope(input: UpdateSessionInput, followingCount: number): Promise<SeriesScope | null> {
+  async function chooseScope(input: UpdateSessionInput, sessionCount: number): Promise<SeriesScope | null> {
     // A correction keeps the scope of the rejected edit, which it replaces.
     if (isRejectedSeriesEdit) return 'following';
     const hasChanges = Object.keys(input).length > 0;
-    if (isRejectedSessionEdit || !hasChanges || session.status !== 'scheduled' || followingCount === 0) return 'single';
-    return requestScope({ sessionCount: followingCount + 1 });
+    if (isRejectedSessionEdit || !hasChanges || session.status !== 'scheduled' || sessionCount === 1) return 'single';
+    return requestScope({ sessionCount });
   }
 
   async function updateSession(input: UpdateSessionInput): Promise<boolean> {
     const { id, seriesId } = session;
     const followingSessions = listFollowingSessions(replica, session);
-    const scope = await chooseScope(input, followingSessions.length);
+    const seriesInput = buildSeriesUpdate({ session, followingSessions, input, timeZone });
+    const scope = await chooseScope(input, seriesInput.occurrences.length);
     if (!scope) return false;
     if (scope === 'single' || !seriesId) return enqueueWithOverlapPrompt(updateSessionMutation, { ...input, id });
-    const seriesInput = buildSeriesUpdate({ session, followingSessions, input, timeZone });
     return enqueueWithOverlapPrompt(updateSeriesMutation, { ...seriesInput, seriesId, sessionId: id });
   }
 
@@ -56,7 +56,7 @@ export function useScopedUpdate(session: Session): ScopedUpdate {
         <ListRow
           icon={Repeat}
           title={SERIES_SCOPE_LABELS.following}
-          subtitle={formatCount(scopePrompt.request.sessionCount, 'scheduled session')}
+          subtitle={`Changes ${formatCount(scopePrompt.request.sessionCount, 'session')}`}
           onPress={() => scopePrompt.closePrompt('following')}
         />
       </RowGroup>
