@@ -19,8 +19,10 @@ function useRejectedMutation(): { id: string; type: string; input: unknown } | u
 export function useEnqueueMutation(): EnqueueMutation {
   const { enqueueMutation } = useSyncEngine();
   const rejected = useRejectedMutation();
-  return (definition, input) =>
-    enqueueMutation(definition, input, rejected?.type === definition.type ? rejected.id : undefined);
+  return (definition, input) => {
+    const isCorrection = rejected && [definition.type, definition.alternativeType].includes(rejected.type);
+    return enqueueMutation(definition, input, isCorrection ? rejected.id : undefined);
+  };
 }
 
 /** The input of the rejected edit that this editor was opened to correct, if it is of the type of `definition`. */

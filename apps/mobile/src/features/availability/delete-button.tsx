@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { closeScreen, IconButton, useOverlays } from '../../ui';
 
@@ -15,5 +15,5 @@ export function DeleteButton({ label, form, onDelete }: DeleteButtonProps): Reac
     closeScreen();
   }
 
-  return <IconButton icon={Trash2} label={label} onPress={() => runAction(deleteAndClose)} />;
+  return <IconButton icon={Trash} label={label} onPress={() => runAction(deleteAndClose)} />;
 }

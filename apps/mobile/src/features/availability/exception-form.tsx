@@ -27,7 +27,7 @@ export function ExceptionForm({ title, initialPeriod, onSubmit, onDelete }: Exce
   const form = useForm({ resolver: valibotResolver(exceptionSchema), defaultValues: getFormValues(initialPeriod) });
   const { control } = form;
   const values = useWatch({ control }) as ExceptionFormValues;
-  const { errors } = useFormState({ control });
+  const { errors, isDirty } = useFormState({ control });
   const [shouldCancel, setShouldCancel] = useState(false);
   const [sessionsToCancel, setSessionsToCancel] = useState<Session[] | null>(null);
   const affectedSessions = useMemo(
@@ -87,6 +87,7 @@ export function ExceptionForm({ title, initialPeriod, onSubmit, onDelete }: Exce
       {affectedSessions.length > 0 && (
         <AffectedSessionsSection
           sessions={affectedSessions}
+          canOpenSessions={onDelete !== undefined && !isDirty}
           shouldCancel={shouldCancel}
           onShouldCancelChange={setShouldCancel}
         />

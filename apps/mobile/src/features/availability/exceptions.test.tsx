@@ -88,3 +88,30 @@ test('Undo restores a deleted range', async () => {
 
   expect(await screen.findByRole('button', { name: /Feb 15–19/ })).toBeOnTheScreen();
 });
+
+test('a session that saved time off affects opens in its editor', async () => {
+  const phone = await openFebruary15To19();
+  await createSession(phone.client, { startsAt: '2027-02-16T10:00:00.000Z' });
+
+  await pressButton(/Mia Torres/);
+
+  expect(await screen.findByRole('button', { name: 'Date, Tue, Feb 16' })).toBeOnTheScreen();
+});
+
+test('a rejected edit of time off that another device deleted can be saved again', async () => {
+  const phone = await openFebruary15To19();
+  const ids = (await fetchRows(phone.client, 'availabilityExceptions')).map(({ id }) => id);
+  await phone.setConnected(false);
+  await pickDateOrTime('Last day', '2027-02-15');
+  await pressButton('Save time off');
+  await phone.client.post('/v1/availability-exceptions/delete', { ids });
+  await phone.setConnected(true);
+  await pressButton(/1 change didn't sync/);
+
+  await pressButton('Edit');
+  await pressButton('Save time off');
+
+  await waitFor(async () =>
+    expect(await fetchRows(phone.client, 'availabilityExceptions')).toMatchObject([{ date: '2027-02-15' }]),
+  );
+});

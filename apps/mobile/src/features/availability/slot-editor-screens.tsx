@@ -22,7 +22,11 @@ export function NewSlotScreen(): ReactElement {
   const { startTime, endTime } = rejectedSlots?.[0] ?? suggestSlotTimes(existingSlots, initialWeekdays);
 
   function createSlots({ weekdays, ...times }: SlotFormValues): Promise<void> {
-    const slots = weekdays.map((weekday) => ({ ...times, weekday, id: device.generateId() }));
+    const slots = weekdays.map((weekday) => {
+      // Edits queued after the rejected slots refer to their ids.
+      const rejectedSlot = rejectedSlots?.find((slot) => slot.weekday === weekday);
+      return { ...times, weekday, id: rejectedSlot?.id ?? device.generateId() };
+    });
     return enqueueMutation(createSlotsMutation, { slots });
   }
 

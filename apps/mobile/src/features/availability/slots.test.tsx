@@ -78,3 +78,24 @@ test('Undo restores deleted hours', async () => {
 
   expect(await screen.findByRole('button', { name: 'Monday, 9 AM–12 PM' })).toBeOnTheScreen();
 });
+
+test('hours rejected for an overlap can be corrected', async () => {
+  const phone = await app.createPhone();
+  await phone.launchApp('/availability');
+  await pressButton('Add Monday hours');
+  await phone.setConnected(false);
+  await pressButton('Save hours');
+  await createSlot(phone.client);
+  await phone.setConnected(true);
+  await pressButton(/1 change didn't sync/);
+
+  await pressButton('Edit');
+  await pickDateOrTime('Start', '13:00');
+  await pressButton('Save hours');
+
+  await waitFor(async () =>
+    expect(await fetchRows(phone.client, 'availabilitySlots')).toContainEqual(
+      expect.objectContaining({ weekday: 1, startTime: '13:00', endTime: '17:00' }),
+    ),
+  );
+});

@@ -3,7 +3,17 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, IconButton, MIN_TOUCH_SIZE, RADII, Row, SPACING, Text, Touchable } from '../../ui';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  createThemedStyles,
+  IconButton,
+  MIN_TOUCH_SIZE,
+  RADII,
+  Row,
+  SPACING,
+  Text,
+  Touchable,
+} from '../../ui';
 import { useDisplay, useReplica } from '../../workspace';
 import { SyncMark } from '../sync-status/sync-mark';
 import { listWeekdaySlots } from './selectors';
@@ -16,7 +26,7 @@ export function WeekdayRow({ weekday }: { weekday: number }): ReactElement {
 
   return (
     <Row style={styles.row}>
-      <Text variant="bodyStrong" style={styles.weekday}>
+      <Text variant="bodyStrong" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.weekday}>
         {formatWeekday(weekday, 'ddd')}
       </Text>
       <View style={styles.slots}>
@@ -58,7 +68,13 @@ const useStyles = createThemedStyles((colors) => ({
   row: { paddingLeft: 14, paddingRight: SPACING.xxs, paddingVertical: SPACING.xs },
   weekday: { minWidth: MIN_TOUCH_SIZE },
   slots: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  touchTarget: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center', borderRadius: RADII.chip },
+  touchTarget: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: SPACING.xxs,
+    borderRadius: RADII.chip,
+  },
   chip: {
     paddingHorizontal: 10,
     paddingVertical: 7,

@@ -9,8 +9,8 @@ import {
 } from '@tutor/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { DISCARD_CONFIRMATION, SubmitButton, useFormSubmission } from '../../forms';
-import { ChoiceChip, Column, DateRow, Row, RowGroup, Sheet, Text, useOverlays } from '../../ui';
+import { FormSheet } from '../../forms';
+import { ChoiceChip, Column, DateRow, Row, RowGroup, Text } from '../../ui';
 import { useDisplay, useReplica } from '../../workspace';
 import { AmountField } from './amount-field';
 import { paymentSchema } from './payment-schema';
@@ -30,38 +30,34 @@ export function PaymentFormSheet(props: PaymentFormSheetProps): ReactElement {
   const { title, sessionPackage, paymentId, initialDetails, headerAction, onSubmit, onClose } = props;
   const replica = useReplica();
   const { today } = useDisplay();
-  const { requestConfirmation, runAction } = useOverlays();
   const { amount, paidOn, method } = initialDetails;
   const form = useForm({
     resolver: valibotResolver(paymentSchema),
     defaultValues: { amount: isPositivePrice(amount) ? formatPriceInput(amount) : '', paidOn, method },
   });
-  const submission = useFormSubmission({ form, onSubmit });
   const student = replica.getRow('students', sessionPackage.studentId);
   const otherPayments = listPayments(replica, sessionPackage.id).filter((payment) => payment.id !== paymentId);
 
-  async function requestClose(): Promise<void> {
-    if (!submission.isDirty || (await requestConfirmation(DISCARD_CONFIRMATION))) onClose();
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title={title}
-      onClose={() => runAction(requestClose)}
+      submitLabel="Save payment"
+      form={form}
+      onSubmit={onSubmit}
+      onClose={onClose}
       header={
         <Row>
           <Column grow>
             <Text role="heading" variant="heading">
               {title}
             </Text>
-            <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
+            <Text variant="secondary" color="onSurfaceVariant" numberOfLines={2}>
               {student.name} · {sessionPackage.name}
             </Text>
           </Column>
           {headerAction}
         </Row>
       }
-      footer={<SubmitButton submission={submission} label="Save payment" />}
     >
       <AmountField control={form.control} sessionPackage={sessionPackage} otherPayments={otherPayments} />
       <Controller
@@ -90,6 +86,6 @@ export function PaymentFormSheet(props: PaymentFormSheetProps): ReactElement {
           )}
         />
       </RowGroup>
-    </Sheet>
+    </FormSheet>
   );
 }

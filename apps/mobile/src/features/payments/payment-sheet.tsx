@@ -7,10 +7,15 @@ import { createPaymentMutation, deletePaymentMutation } from './mutations';
 import { PaymentFormSheet } from './payment-form-sheet';
 import { findLastPaymentMethod, getPackageAmountDue } from './selectors';
 
-type PaymentSheetProps = { packageId: string; onClose: () => void };
+type PaymentSheetProps = {
+  packageId: string;
+  /** Receives the confirmation text in place of the snackbar, which would cover a sheet below this one. */
+  onSaved?: (message: string) => void;
+  onClose: () => void;
+};
 
 /** Records a payment. It opens with the full amount due, today's date and the student's last method. */
-export function PaymentSheet({ packageId, onClose }: PaymentSheetProps): ReactElement | null {
+export function PaymentSheet({ packageId, onSaved, onClose }: PaymentSheetProps): ReactElement | null {
   const replica = useReplica();
   const { today } = useDisplay();
   const { device } = useAdapters();
@@ -27,10 +32,10 @@ export function PaymentSheet({ packageId, onClose }: PaymentSheetProps): ReactEl
     await enqueueMutation(createPaymentMutation, { id, packageId, currency, ...details });
     device.playSuccessHaptic();
     onClose();
-    showSnackbar({
-      message: `${formatMoney(details.amount, currency)} payment recorded`,
-      action: { label: 'Undo', onPress: () => enqueueMutation(deletePaymentMutation, { id }) },
-    });
+    const message = `${formatMoney(details.amount, currency)} payment recorded`;
+    const action = { label: 'Undo', onPress: () => enqueueMutation(deletePaymentMutation, { id }) };
+    if (onSaved) onSaved(message);
+    else showSnackbar({ message, action });
   }
 
   const defaultDetails = {

@@ -35,8 +35,15 @@ const FIRST_PACKAGE_TERMS = { name: 'Session package', totalSessions: 10, validi
 
 const newPackageSchema = createPackageSchema(0);
 
-/** `renewId` is the package to copy. `sessionId` is a session to link to the new package, unless it holds a credit. */
-type NewPackageParams = { studentId?: string; renewId?: string; sessionId?: string };
+type NewPackageParams = {
+  studentId?: string;
+  /** The package to copy. */
+  renewId?: string;
+  /** A session to link to the new package, unless it holds a credit. */
+  sessionId?: string;
+  /** Lets the screen that opened this one select the package afterwards. */
+  newId?: string;
+};
 
 export function NewPackageScreen(): ReactElement {
   const params = useLocalSearchParams<NewPackageParams>();
@@ -46,7 +53,7 @@ export function NewPackageScreen(): ReactElement {
   const { showSnackbar } = useOverlays();
   const enqueueMutation = useEnqueueMutation();
   const generatedId = useNewRowId();
-  const id = useRejectedInput(createPackageMutation)?.id ?? generatedId;
+  const id = useRejectedInput(createPackageMutation)?.id ?? params.newId ?? generatedId;
   const requestedSession = replica.findRow('sessions', params.sessionId);
   const linkedSession = requestedSession?.creditUsed ? null : requestedSession;
   const defaultValues = useDefaultValues(params, linkedSession);

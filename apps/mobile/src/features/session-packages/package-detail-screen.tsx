@@ -1,7 +1,7 @@
 import { isPositivePrice, type SessionPackage } from '@tutor/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Repeat from 'lucide-react-native/icons/repeat';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
@@ -58,7 +58,7 @@ function PackageDetail({ sessionPackage }: { sessionPackage: SessionPackage }): 
           {isPositivePrice(getPackageAmountDue(replica, sessionPackage)) ? (
             <Button icon={Wallet} label="Record payment" onPress={openPaymentSheet} />
           ) : (
-            <Button icon={Repeat} label="Renew package" onPress={() => openRenewal(sessionPackage)} />
+            <Button icon={RefreshCw} label="Renew package" onPress={() => openRenewal(sessionPackage)} />
           )}
           <Button compact variant="neutral" icon={Share} label="Share statement" onPress={shareStatement} />
         </>

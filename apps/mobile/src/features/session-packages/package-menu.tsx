@@ -9,7 +9,7 @@ import {
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Repeat from 'lucide-react-native/icons/repeat';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import type { Replica } from '../../sync/replica';
@@ -42,7 +42,7 @@ export function PackageMenu({ sessionPackage, onRecordPayment, onClose }: Packag
   const actions: SheetAction[] = [
     { label: 'Edit package', icon: Pencil, onPress: () => router.push(`/packages/${id}/edit`) },
     { label: 'Record payment', icon: Wallet, onPress: onRecordPayment },
-    { label: 'Renew package', icon: Repeat, onPress: () => openRenewal(sessionPackage) },
+    { label: 'Renew package', icon: RefreshCw, onPress: () => openRenewal(sessionPackage) },
   ];
   if (!cancelled) actions.push({ label: 'Cancel package', icon: Ban, isDestructive: true, onPress: cancelPackage });
   return <ActionSheet title={name} actions={actions} onClose={onClose} />;

@@ -27,7 +27,14 @@ export function PackageTermsFields({ control, isCurrencyLocked = false }: Packag
           <FormTextField control={control} name="totalSessions" label="Sessions" {...COUNT_PROPS} />
         </Column>
         <Column grow>
-          <FormTextField control={control} name="price" label="Price" inputMode="decimal" selectTextOnFocus />
+          <FormTextField
+            control={control}
+            name="price"
+            label="Price"
+            hint="For the whole package"
+            inputMode="decimal"
+            selectTextOnFocus
+          />
         </Column>
       </Row>
       <Column gap="sm">
@@ -63,7 +70,7 @@ export function PackageTermsFields({ control, isCurrencyLocked = false }: Packag
             name="initialUsedSessions"
             label="Already used"
             placeholder="0"
-            hint="Sessions not in this app"
+            hint="Before using this app"
             returnKeyType="done"
             {...COUNT_PROPS}
           />

@@ -8,9 +8,13 @@ import {
 import type { Replica } from '../../sync/replica';
 import { sortSessions } from '../sessions/selectors';
 
-/** Counts the package's sessions that are still scheduled. */
+/** Returns the package's sessions that are still scheduled, unordered. */
+export function listBookedSessions(replica: Replica, packageId: string): Session[] {
+  return replica.listRowsByField('sessions', 'packageId', packageId).filter(isScheduled);
+}
+
 export function countBookedSessions(replica: Replica, packageId: string): number {
-  return replica.listRowsByField('sessions', 'packageId', packageId).filter(isScheduled).length;
+  return listBookedSessions(replica, packageId).length;
 }
 
 /** In start order. */

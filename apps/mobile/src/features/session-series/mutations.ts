@@ -7,6 +7,7 @@ type CreateSeriesMutationInput = domain.CreateSeriesInput & { repeat: domain.Rep
 
 export const createSeriesMutation: MutationDefinition<CreateSeriesMutationInput> = {
   type: 'series.create',
+  alternativeType: 'session.create',
   label: 'New recurring sessions',
   getRequest: ({ repeat, ...body }) => ({ method: 'POST', path: '/v1/session-series', body }),
   getChanges({ repeat, ...input }, { replica }) {

@@ -27,5 +27,5 @@ function findErrorMessage(
   }
   if (dateCount > 0) return undefined;
   if (rule.end.kind === 'date') return 'Choose an end date after the first session';
-  return packageCapacity ? 'This package has no unbooked credits for these dates' : 'Choose a package first';
+  return packageCapacity ? 'This package is fully booked or expires before these dates' : 'Choose a package first';
 }

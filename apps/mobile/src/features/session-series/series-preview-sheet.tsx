@@ -1,7 +1,8 @@
 import * as domain from '@tutor/domain';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState, type ReactElement } from 'react';
-import { Banner, Button, ChoiceChip, Column, ListRow, Row, RowGroup, Sheet, Text } from '../../ui';
+import { StyleSheet } from 'react-native';
+import { Banner, Button, ChoiceChip, Column, Row, RowContainer, RowGroup, Sheet, Text } from '../../ui';
 import { useDisplay, useReplica } from '../../workspace';
 import { planOccurrences, type SeriesRequest } from './series-conflicts';
 import { formatSeriesDates } from './series-text';
@@ -35,12 +36,10 @@ export function SeriesPreviewSheet({ request, onConfirm, onClose }: SeriesPrevie
   );
   return (
     <Sheet title={`Check ${domain.formatCount(conflictStarts.length, 'date')}`} footer={footer} onClose={onClose}>
-      <Row>
-        <Column grow>
-          <Text color="onSurfaceVariant">
-            {replacesSkippedDates ? 'Skipped sessions move to the end.' : "A skipped date isn't booked."}
-          </Text>
-        </Column>
+      <Row wrap gap="none" justify="space-between">
+        <Text color="onSurfaceVariant" style={styles.shrink}>
+          {replacesSkippedDates ? 'Skipped ones go to the end.' : "A skipped date isn't booked."}
+        </Text>
         {skippedCount > 1 && (
           <Button compact variant="text" label="Keep all" onPress={() => setKeptStarts(conflictStarts)} />
         )}
@@ -79,15 +78,21 @@ function ConflictRow({ startsAt, conflict, isSkipped, onSkip, onKeep }: Conflict
   const names = conflict.overlappingSessions.map(({ studentId }) => replica.getRow('students', studentId).name);
   const reasons = [conflict.isTimeOff && 'During your time off', names.length > 0 && `Overlaps ${names.join(', ')}`];
   return (
-    <ListRow
-      title={dateText}
-      subtitle={reasons.filter(Boolean).join('\n')}
-      trailing={
+    <RowContainer>
+      <Row grow wrap justify="space-between">
+        <Column style={styles.shrink}>
+          <Text variant="bodyStrong">{dateText}</Text>
+          <Text variant="secondary" color="onSurfaceVariant">
+            {reasons.filter(Boolean).join('\n')}
+          </Text>
+        </Column>
         <Row gap="xs" role="radiogroup" aria-label={dateText}>
           <ChoiceChip label="Skip" accessibilityLabel={`Skip ${dateText}`} selected={isSkipped} onPress={onSkip} />
           <ChoiceChip label="Keep" accessibilityLabel={`Keep ${dateText}`} selected={!isSkipped} onPress={onKeep} />
         </Row>
-      }
-    />
+      </Row>
+    </RowContainer>
   );
 }
+
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });

@@ -118,6 +118,19 @@ describe('a series rejected for an overlap', () => {
     await waitFor(async () => expect(await fetchStarts(phone)).toHaveLength(4));
   });
 
+  test('is replaced by a single session when Repeat is switched off', async () => {
+    const phone = await openRejectedSeries();
+    await pressButton('Edit');
+    await pressButton(/^Repeat/);
+    await pressControl('radio', 'Never');
+    await pressButton('Done');
+
+    await pressButton('Save session');
+
+    await waitFor(async () => expect(await fetchStarts(phone)).toEqual(['01-12T10:00', '01-19T10:30']));
+    expect(screen.queryByText(/didn't sync/)).not.toBeOnTheScreen();
+  });
+
   test('reopens in the editor with its rule', async () => {
     await openRejectedSeries();
 

@@ -1,16 +1,10 @@
-import {
-  formatCount,
-  getDayInterval,
-  getLocalDate,
-  type Instant,
-  type PlannedOccurrence,
-  type SessionDetails,
-} from '@tutor/domain';
+import { formatCount, type Instant, type PlannedOccurrence, type SessionDetails } from '@tutor/domain';
 import type { ReactElement } from 'react';
 import { useAdapters } from '../../adapters/adapters-context';
 import { useOverlays } from '../../ui';
-import { useDisplay, useNewRowId, useRejectedInput, useReplica } from '../../workspace';
+import { useNewRowId, useRejectedInput, useReplica } from '../../workspace';
 import { useOverlapPrompt } from '../sessions/use-overlap-prompt';
+import { useRejectedSessionId } from '../sessions/use-rejected-session-id';
 import { createSeriesMutation } from './mutations';
 import { planOccurrences, type SeriesRequest } from './series-conflicts';
 import type { SeriesDraft } from './series-draft';
@@ -26,11 +20,11 @@ type SeriesBooking = {
 /** Books a new series, or extends the one with `extendedSeriesId`. Conflicting dates are previewed first. */
 export function useSeriesBooking(extendedSeriesId: string | null | undefined): SeriesBooking {
   const replica = useReplica();
-  const { timeZone } = useDisplay();
   const { device } = useAdapters();
   const { showSnackbar } = useOverlays();
   const enqueueWithOverlapPrompt = useOverlapPrompt();
   const rejectedInput = useRejectedInput(createSeriesMutation);
+  const findRejectedId = useRejectedSessionId();
   const generatedId = useNewRowId();
   const [preview, requestPreview] = usePrompt<SeriesRequest, PlannedOccurrence[]>();
 
@@ -49,7 +43,7 @@ export function useSeriesBooking(extendedSeriesId: string | null | undefined): S
       repeat: rule,
       seriesId: rejectedInput?.seriesId ?? extendedSeriesId ?? generatedId,
       occurrences: bookedOccurrences.map((occurrence) => ({
-        id: findRejectedId(occurrence) ?? device.generateId(),
+        id: findRejectedId(occurrence.startsAt) ?? device.generateId(),
         startsAt: occurrence.startsAt,
       })),
       confirmedOverlapIds: keptOverlaps.map(({ id }) => id),
@@ -57,13 +51,6 @@ export function useSeriesBooking(extendedSeriesId: string | null | undefined): S
     if (!isSaved) return null;
     showSnackbar({ message: `${formatCount(bookedOccurrences.length, 'session')} booked` });
     return bookedOccurrences[0]?.startsAt ?? startsAt;
-  }
-
-  /** Edits queued after a rejected series refer to its session ids, so a date that stays keeps its id. */
-  function findRejectedId({ startsAt }: PlannedOccurrence): string | undefined {
-    if (!rejectedInput) return undefined;
-    const { start, end } = getDayInterval(getLocalDate(startsAt, timeZone), timeZone);
-    return rejectedInput.occurrences.find((rejected) => rejected.startsAt >= start && rejected.startsAt < end)?.id;
   }
 
   return {

@@ -3,8 +3,8 @@ import { LIMITS } from '@tutor/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
-import { createRequiredTextSchema, FormTextField, SubmitButton, useFormSubmission } from '../../forms';
-import { ChoiceChip, Column, Row, Sheet, useOverlays } from '../../ui';
+import { createRequiredTextSchema, FormSheet, FormTextField } from '../../forms';
+import { ChoiceChip, Column, Row, useOverlays } from '../../ui';
 import type { StatusChange } from './use-session-status';
 
 const COMMON_REASONS = ['Student cancelled', 'Illness', 'Weather', 'Holiday', "I'm unavailable"];
@@ -31,20 +31,21 @@ export function CancelReasonSheet(props: CancelReasonSheetProps): ReactElement {
   const { showSnackbar } = useOverlays();
   const form = useForm({ resolver: valibotResolver(cancellationSchema), defaultValues: { reason: defaultReason } });
   const selectedReason = useWatch({ control: form.control, name: 'reason' });
-  const submission = useFormSubmission({
-    form,
-    async onSubmit({ reason }) {
-      const change = await props.onSubmit(reason);
-      onClose();
-      if (change) showSnackbar({ message: change.message, action: { label: 'Undo', onPress: change.undoChange } });
-    },
-  });
+
+  async function saveCancellation({ reason }: { reason: string }): Promise<void> {
+    const change = await props.onSubmit(reason);
+    onClose();
+    if (change) showSnackbar({ message: change.message, action: { label: 'Undo', onPress: change.undoChange } });
+  }
 
   return (
-    <Sheet
+    <FormSheet
       title={title}
+      submitLabel={submitLabel}
+      submitVariant="destructive"
+      form={form}
+      onSubmit={saveCancellation}
       onClose={onClose}
-      footer={<SubmitButton submission={submission} label={submitLabel} variant="destructive" />}
     >
       {summary}
       <Column gap="sm">
@@ -67,6 +68,6 @@ export function CancelReasonSheet(props: CancelReasonSheetProps): ReactElement {
         </Row>
       </Column>
       {children}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,6 +4,7 @@ import { listNearbySessions, listSessionsNearTimings } from './selectors';
 
 export const createSessionMutation: MutationDefinition<domain.CreateSessionInput> = {
   type: 'session.create',
+  alternativeType: 'series.create',
   label: 'New session',
   getRequest: (input) => ({ method: 'POST', path: '/v1/sessions', body: input }),
   getChanges: (input, { replica }) =>

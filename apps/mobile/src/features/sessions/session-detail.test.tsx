@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPackage, createSession, fetchRow } from '../../../../server/test/factories';
 import { setUpApp } from '../../../test/set-up-app';
-import { fillField, pressButton, pressControl, setSwitch } from '../../../test/user-actions';
+import { fillField, pressButton, pressControl, runUserAction, setSwitch } from '../../../test/user-actions';
 
 const app = setUpApp();
 
@@ -89,6 +89,19 @@ describe('completion', () => {
     expect(await screen.findByRole('button', { name: /^Renew package/ })).toBeOnTheScreen();
   });
 
+  test('the payment for a renewal can be recorded from the sheet', async () => {
+    await openSession({ initialUsedSessions: 8 });
+    await pressButton('Mark completed');
+    await pressButton(/^Renew package/);
+    await fillField('Price', '600');
+    await pressButton('Save package');
+
+    await pressButton('Next package, $600 due');
+    await pressButton('Save payment');
+
+    expect(await screen.findByText('$600 payment recorded')).toBeOnTheScreen();
+  });
+
   test('Book next opens the editor one week later', async () => {
     await openSession();
     await pressButton('Mark completed');
@@ -144,6 +157,16 @@ describe('cancellation', () => {
     expect(await screen.findByText('Choose or enter a reason')).toBeOnTheScreen();
   });
 
+  test('closing the sheet asks before discarding a typed reason', async () => {
+    await openSession();
+    await pressButton('Cancel session');
+    await fillField('Reason', 'Late notice');
+
+    await runUserAction(() => fireEvent.press(screen.getByLabelText('Close sheet', { includeHiddenElements: true })));
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   test('uses no credit by default', async () => {
     const { fetchSession } = await openSession();
 
@@ -152,6 +175,15 @@ describe('cancellation', () => {
     await waitFor(async () =>
       expect(await fetchSession()).toMatchObject({ cancelReason: 'Weather', creditUsed: false }),
     );
+  });
+
+  test('a makeup starts with the duration of the cancelled session', async () => {
+    await openSession({ durationMin: 45 });
+    await cancelForWeather();
+
+    await pressButton('Book a makeup');
+
+    expect(await screen.findByRole('radio', { name: '45 minutes' })).toBeChecked();
   });
 
   test('can charge a credit', async () => {

@@ -64,6 +64,18 @@ describe('defaults', () => {
     expect(await findButton('Package, January block')).toBeOnTheScreen();
   });
 
+  test('selects a package that is created from the editor', async () => {
+    const phone = await app.createPhone();
+    await phone.launchApp(`/sessions/new?studentId=${(await createStudent(phone.client)).id}`);
+    await pressButton('Package, No package');
+    await pressButton('New package');
+    await fillField('Price', '550');
+
+    await pressButton('Save package');
+
+    expect(await findButton('Package, Session package')).toBeOnTheScreen();
+  });
+
   test("shows the start in the profile's zone, and names that zone, when the device is in another", async () => {
     const phone = await app.createPhone({ timezone: 'Europe/Rome' });
     phone.adapters.device.regionalSettings.timeZone = 'Asia/Dubai';
@@ -119,7 +131,31 @@ describe('warnings', () => {
 
     await phone.launchApp(`/sessions/new?studentId=${sessionPackage.studentId}`);
 
-    expect(await screen.findByText('Winter 10-pack has no unbooked credits.')).toBeOnTheScreen();
+    expect(await screen.findByText('Winter 10-pack is fully booked.')).toBeOnTheScreen();
+  });
+
+  test('does not warn about the session that gets the last credit of an overbooked package', async () => {
+    const phone = await app.createPhone();
+    const sessionPackage = await createPackage(phone.client, { initialUsedSessions: 9 });
+    const { id } = await createSession(phone.client, { sessionPackage });
+    await createSession(phone.client, { sessionPackage, startsAt: '2027-01-19T10:00:00Z' });
+
+    await phone.launchApp(`/sessions/${id}/edit`);
+
+    await findButton('Package, Winter 10-pack');
+    expect(screen.queryByText(/fully booked/)).not.toBeOnTheScreen();
+  });
+
+  test('a fully booked package offers another package of the student', async () => {
+    const phone = await app.createPhone();
+    const sessionPackage = await createPackage(phone.client, { initialUsedSessions: 9 });
+    const { studentId } = await createSession(phone.client, { sessionPackage });
+    await createPackage(phone.client, { studentId, name: 'Spring 10-pack', validityDays: 180 });
+    await phone.launchApp(`/sessions/new?studentId=${studentId}`);
+
+    await pressButton('Use Spring 10-pack');
+
+    expect(await findButton('Package, Spring 10-pack')).toBeOnTheScreen();
   });
 });
 

@@ -11,7 +11,7 @@ import { useSessionStatus } from '../sessions/use-session-status';
 
 type WrapUpCardProps = {
   session: Session;
-  /** Called in place of the one-tap completion when the session's package has no usable credit. */
+  /** Replaces the one-tap completion when the linked package has no usable credit, or only an unlinked one has. */
   onCompleteWithoutCredit: (session: Session) => void;
 };
 
@@ -22,9 +22,16 @@ export function WrapUpCard({ session, onCompleteWithoutCredit }: WrapUpCardProps
   const { changeStatus } = useSessionStatus();
   const student = replica.getRow('students', session.studentId);
 
-  function completeSession(): void {
+  function needsPackageChoice(): boolean {
     const sessionPackage = replica.findRow('packages', session.packageId);
-    if (sessionPackage && !hasUsableCredit(sessionPackage, session, display.timeZone)) {
+    if (sessionPackage) return !hasUsableCredit(sessionPackage, session, display.timeZone);
+    return replica
+      .listRowsByField('packages', 'studentId', student.id)
+      .some((otherPackage) => hasUsableCredit(otherPackage, session, display.timeZone));
+  }
+
+  function completeSession(): void {
+    if (needsPackageChoice()) {
       onCompleteWithoutCredit(session);
       return;
     }
@@ -40,25 +47,27 @@ export function WrapUpCard({ session, onCompleteWithoutCredit }: WrapUpCardProps
         leading={<Avatar person={student} size={40} />}
         onPress={() => router.push(`/sessions/${session.id}`)}
       />
-      <Row style={styles.actions}>
-        <Button
-          grow
-          compact
-          variant="neutral"
-          icon={UserX}
-          label="No-show"
-          accessibilityLabel={`No-show: ${student.name}`}
-          onPress={() => changeStatus(session, { status: 'no_show' })}
-        />
-        <Button
-          grow
-          compact
-          variant="tonal"
-          icon={Check}
-          label="Completed"
-          accessibilityLabel={`Completed: ${student.name}`}
-          onPress={completeSession}
-        />
+      <Row wrap style={styles.actions}>
+        <Column style={styles.action}>
+          <Button
+            compact
+            variant="neutral"
+            icon={UserX}
+            label="No-show"
+            accessibilityLabel={`No-show: ${student.name}`}
+            onPress={() => changeStatus(session, { status: 'no_show' })}
+          />
+        </Column>
+        <Column style={styles.action}>
+          <Button
+            compact
+            variant="tonal"
+            icon={Check}
+            label="Completed"
+            accessibilityLabel={`Completed: ${student.name}`}
+            onPress={completeSession}
+          />
+        </Column>
       </Row>
     </Card>
   );
@@ -66,5 +75,6 @@ export function WrapUpCard({ session, onCompleteWithoutCredit }: WrapUpCardProps
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
+  action: { flexGrow: 1, minWidth: '45%' },
   actions: { paddingHorizontal: 14, paddingBottom: SPACING.md },
 });

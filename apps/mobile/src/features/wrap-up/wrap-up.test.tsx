@@ -56,3 +56,14 @@ test('completing a session whose package has expired opens the completion sheet'
 
   expect(await screen.findByText(/No credit used/i)).toBeOnTheScreen();
 });
+
+test("completing a session without a package offers the student's package", async () => {
+  const phone = await app.createPhone();
+  const { studentId } = await createPackage(phone.client);
+  await createSession(phone.client, { studentId, startsAt: '2027-01-11T10:00:00.000Z' });
+  await phone.launchApp('/wrap-up');
+
+  await pressButton('Completed: Mia Torres');
+
+  expect(await screen.findByRole('button', { name: /Use Winter 10-pack/ })).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import { getPackageStatus, type LocalDate, type PackageStatus, type Session, type SessionPackage } from '@tutor/domain';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Button, Column, IconBadge, Row, Text } from '../../../ui';
+import { Button, Column, COMPACT_MAX_FONT_SCALE, IconBadge, Row, Text } from '../../../ui';
 import { useDisplay } from '../../../workspace';
 
 const UNUSABLE_REASONS: Record<PackageStatus, string> = {
@@ -13,6 +13,7 @@ const UNUSABLE_REASONS: Record<PackageStatus, string> = {
 
 type CompletionHeaderProps = { session: Session; sessionPackage: SessionPackage | null; onUndo: () => void };
 
+/** A sheet's header does not scroll, so its text scaling is limited. */
 export function CompletionHeader({ session, sessionPackage, onUndo }: CompletionHeaderProps): ReactElement {
   const { today } = useDisplay();
   const lacksCredit = sessionPackage !== null && !session.creditUsed;
@@ -20,10 +21,14 @@ export function CompletionHeader({ session, sessionPackage, onUndo }: Completion
     <Row gap="md">
       <IconBadge icon={Check} size={48} />
       <Column grow>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           Session completed
         </Text>
-        <Text variant="secondary" color={lacksCredit ? 'warning' : 'onSurfaceVariant'}>
+        <Text
+          variant="secondary"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          color={lacksCredit ? 'warning' : 'onSurfaceVariant'}
+        >
           {describeCredit(session, sessionPackage, today)}
         </Text>
       </Column>

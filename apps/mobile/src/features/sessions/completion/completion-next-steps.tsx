@@ -15,7 +15,7 @@ import { listUpcomingSessions } from '../selectors';
 type CompletionNextStepsProps = {
   session: domain.Session;
   sessionPackage: domain.SessionPackage | null;
-  onRecordPayment: () => void;
+  onRecordPayment: (packageId: string) => void;
   onClose: () => void;
 };
 
@@ -32,8 +32,7 @@ export function CompletionNextSteps(props: CompletionNextStepsProps): ReactEleme
     .filter((row) => row.id !== packageId);
   const sessionDate = domain.getLocalDate(session.startsAt, timeZone);
   const offeredPackages = creditUsed ? [] : domain.listActivePackages(otherPackages, sessionDate);
-  const isRenewed = domain.listActivePackages(otherPackages, today).length > 0;
-  const amountDue = sessionPackage && getPackageAmountDue(replica, sessionPackage);
+  const [nextPackage] = domain.listActivePackages(otherPackages, today);
   const newPackagePath = `/packages/new?studentId=${studentId}${creditUsed ? '' : `&sessionId=${id}`}`;
 
   return (
@@ -49,15 +48,13 @@ export function CompletionNextSteps(props: CompletionNextStepsProps): ReactEleme
         />
       ))}
       <NextSessionRow session={session} onClose={onClose} />
-      {sessionPackage && amountDue && domain.isPositivePrice(amountDue) && (
-        <ValueRow
-          icon={Wallet}
-          label="Record payment"
-          value={`${domain.formatMoney(amountDue, sessionPackage.currency)} due`}
-          onPress={onRecordPayment}
-        />
+      {sessionPackage && (
+        <PaymentRow label="Record payment" sessionPackage={sessionPackage} onPress={onRecordPayment} />
       )}
-      {sessionPackage && !isRenewed && (!creditUsed || domain.isRunningLow(sessionPackage)) && (
+      {creditUsed && nextPackage && (
+        <PaymentRow label="Next package" sessionPackage={nextPackage} onPress={onRecordPayment} />
+      )}
+      {sessionPackage && !nextPackage && (!creditUsed || domain.isRunningLow(sessionPackage)) && (
         <ValueRow
           icon={RefreshCw}
           label="Renew package"
@@ -70,6 +67,16 @@ export function CompletionNextSteps(props: CompletionNextStepsProps): ReactEleme
       )}
     </RowGroup>
   );
+}
+
+type PaymentRowProps = { label: string; sessionPackage: domain.SessionPackage; onPress: (packageId: string) => void };
+
+/** Renders nothing when nothing is due. */
+function PaymentRow({ label, sessionPackage, onPress }: PaymentRowProps): ReactElement | null {
+  const amountDue = getPackageAmountDue(useReplica(), sessionPackage);
+  if (!domain.isPositivePrice(amountDue)) return null;
+  const value = `${domain.formatMoney(amountDue, sessionPackage.currency)} due`;
+  return <ValueRow icon={Wallet} label={label} value={value} onPress={() => onPress(sessionPackage.id)} />;
 }
 
 function NextSessionRow({ session, onClose }: Pick<CompletionNextStepsProps, 'session' | 'onClose'>): ReactElement {

@@ -1,8 +1,9 @@
 import { getRemainingCredits, type SessionPackage } from '@tutor/domain';
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
-import { Button, Column, CreditMeter, Row, Sheet, Text } from '../../../ui';
+import { Banner, Button, Column, CreditMeter, Row, Sheet, Text } from '../../../ui';
 import { useReplica } from '../../../workspace';
 import { PaymentSheet } from '../../payments/payment-sheet';
 import { formatUsage } from '../../session-packages/package-text';
@@ -18,7 +19,8 @@ export function SessionCompletionSheet({
   onClose,
 }: SessionCompletionSheetProps): ReactElement | null {
   const replica = useReplica();
-  const [isRecordingPayment, setIsRecordingPayment] = useState(false);
+  const [paymentPackageId, setPaymentPackageId] = useState<string | null>(null);
+  const [paymentMessage, setPaymentMessage] = useState<string | null>(null);
   const session = replica.findRow('sessions', sessionId);
   if (session?.status !== 'completed') return null;
   const sessionPackage = replica.findRow('packages', session.packageId);
@@ -42,15 +44,20 @@ export function SessionCompletionSheet({
         onClose={onClose}
       >
         {sessionPackage && session.creditUsed && <CreditBalance sessionPackage={sessionPackage} />}
+        {paymentMessage !== null && <Banner icon={Wallet} tone="primary" title={paymentMessage} />}
         <CompletionNextSteps
           session={session}
           sessionPackage={sessionPackage}
-          onRecordPayment={() => setIsRecordingPayment(true)}
+          onRecordPayment={setPaymentPackageId}
           onClose={onClose}
         />
       </Sheet>
-      {isRecordingPayment && sessionPackage && (
-        <PaymentSheet packageId={sessionPackage.id} onClose={() => setIsRecordingPayment(false)} />
+      {paymentPackageId !== null && (
+        <PaymentSheet
+          packageId={paymentPackageId}
+          onSaved={setPaymentMessage}
+          onClose={() => setPaymentPackageId(null)}
+        />
       )}
     </>
   );
@@ -62,7 +69,7 @@ function CreditBalance({ sessionPackage }: { sessionPackage: SessionPackage }): 
   const remainingCount = getRemainingCredits(sessionPackage);
   return (
     <Column gap="sm">
-      <CreditMeter totalCount={totalSessions} usedCount={usedSessions} bookedCount={bookedCount} />
+      <CreditMeter animatesLastUsed totalCount={totalSessions} usedCount={usedSessions} bookedCount={bookedCount} />
       <Row justify="space-between">
         <Text variant="secondary" color="onSurfaceVariant">
           {formatUsage(sessionPackage)}

@@ -62,7 +62,7 @@ export function SessionDetailScreen(): ReactElement {
           grow
           variant="tonal"
           icon={Camera}
-          label="Record video"
+          label="Add video"
           onPress={() => router.push(`/videos/record?studentId=${session.studentId}`)}
         />
       </Row>
@@ -85,24 +85,22 @@ export function SessionDetailScreen(): ReactElement {
 function StudentHeader({ session }: { session: Session }): ReactElement {
   const student = useReplica().getRow('students', session.studentId);
   return (
-    <Row>
-      <Touchable onPress={() => router.push(`/students/${student.id}`)} style={styles.student}>
-        <Row gap="md">
-          <Avatar person={student} size={56} />
-          <Column grow>
-            <Text variant="title" numberOfLines={2}>
-              {student.name}
-            </Text>
-            <Text color="onSurfaceVariant" numberOfLines={2}>
-              {session.type}
-            </Text>
+    <Touchable onPress={() => router.push(`/students/${student.id}`)} style={styles.student}>
+      <Row gap="md">
+        <Avatar person={student} size={56} />
+        <Row grow wrap gap="xs" justify="space-between">
+          <Column style={styles.names}>
+            <Text variant="title">{student.name}</Text>
+            <Text color="onSurfaceVariant">{session.type}</Text>
           </Column>
+          <Row>
+            <SyncMark rowId={session.id} />
+            <SessionStatusChip status={session.status} />
+          </Row>
         </Row>
-      </Touchable>
-      <SyncMark rowId={session.id} />
-      <SessionStatusChip status={session.status} />
-    </Row>
+      </Row>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ student: { flex: 1, borderRadius: RADII.card } });
+const styles = StyleSheet.create({ student: { borderRadius: RADII.card }, names: { flexShrink: 1 } });

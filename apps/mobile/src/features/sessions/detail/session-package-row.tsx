@@ -2,6 +2,7 @@ import * as domain from '@tutor/domain';
 import { router } from 'expo-router';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, CreditMeter, Icon, ListRow, Row, RowContainer, Text } from '../../../ui';
 import { useDisplay, useReplica } from '../../../workspace';
 import { formatUsage } from '../../session-packages/package-text';
@@ -29,12 +30,10 @@ export function SessionPackageRow({ session }: { session: domain.Session }): Rea
       <Row grow gap="md" align="flex-start">
         <Icon icon={Ticket} />
         <Column grow gap="sm">
-          <Row align="flex-start">
-            <Column grow>
-              <Text variant="bodyStrong" numberOfLines={2}>
-                {name}
-              </Text>
-            </Column>
+          <Row wrap gap="xs" justify="space-between">
+            <Text variant="bodyStrong" style={styles.name}>
+              {name}
+            </Text>
             <Text color="onSurfaceVariant">{formatUsage(sessionPackage)}</Text>
           </Row>
           <CreditMeter totalCount={totalSessions} usedCount={usedSessions} bookedCount={bookedCount} />
@@ -51,3 +50,5 @@ function describeCreditUse({ status, creditUsed }: domain.Session, bookedCount: 
   if (status === 'scheduled') return `${bookedCount} booked`;
   return creditUsed ? '1 credit charged' : 'No credit charged';
 }
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

@@ -2,11 +2,12 @@ import { formatMonthDay, isOnlineLocation, type Session } from '@tutor/domain';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useAdapters } from '../../../adapters/adapters-context';
-import { Column, Icon, ListRow, RowContainer, RowGroup, Text, useOverlays } from '../../../ui';
+import { Column, Icon, ListRow, Row, RowContainer, RowGroup, Text, useOverlays, type IconSource } from '../../../ui';
 import { useDisplay, useReplica } from '../../../workspace';
 import { findSeriesPattern, isNearSeriesEnd } from '../../session-series/selectors';
 import { formatFrequency } from '../../session-series/series-text';
@@ -15,64 +16,81 @@ import { getDirectionsUrl } from './directions-url';
 import { SessionPackageRow } from './session-package-row';
 
 export function SessionSummary({ session }: { session: Session }): ReactElement {
+  const replica = useReplica();
+  const display = useDisplay();
+  const pattern = findSeriesPattern(replica, session.seriesId, display.timeZone);
+  const seriesText =
+    pattern &&
+    `${formatFrequency(pattern, display.firstWeekday)} until ${formatMonthDay(pattern.endDate, display.today)}`;
+  const isArchived = replica.getRow('students', session.studentId).status === 'archived';
+  const isExtendable = seriesText !== null && !isArchived && isNearSeriesEnd(replica, session);
+
   return (
     <RowGroup>
-      <TimingRow session={session} />
+      <ListRow
+        icon={Clock}
+        title={formatSessionTiming(session, display)}
+        subtitle={seriesText === null || isExtendable ? `${session.durationMin} minutes` : seriesText}
+      />
+      {isExtendable && (
+        <ActionRow
+          icon={Repeat}
+          title={seriesText}
+          actionLabel="Extend"
+          onPress={() => router.push(`/sessions/new?seriesId=${session.seriesId}`)}
+        />
+      )}
       {session.location ? <LocationRow location={session.location} /> : null}
       <SessionPackageRow session={session} />
     </RowGroup>
   );
 }
 
-function TimingRow({ session }: { session: Session }): ReactElement {
-  const replica = useReplica();
-  const display = useDisplay();
-  const pattern = findSeriesPattern(replica, session.seriesId, display.timeZone);
-  const isArchived = replica.getRow('students', session.studentId).status === 'archived';
-  const isExtendable = pattern !== null && !isArchived && isNearSeriesEnd(replica, session);
-  const subtitle = pattern
-    ? `${formatFrequency(pattern, display.firstWeekday)} until ${formatMonthDay(pattern.endDate, display.today)}`
-    : `${session.durationMin} minutes`;
+function LocationRow({ location }: { location: string }): ReactElement {
+  const { device } = useAdapters();
+  const { runAction } = useOverlays();
+  const openUrl = (url: string): void => runAction(() => device.openUrl(url));
+
+  if (isOnlineLocation(location)) {
+    const subtitle = location.replace(/^https?:\/\//i, '');
+    return (
+      <ActionRow icon={Video} title="Online" subtitle={subtitle} actionLabel="Join" onPress={() => openUrl(location)} />
+    );
+  }
   return (
-    <ListRow
-      icon={Clock}
-      title={formatSessionTiming(session, display)}
-      subtitle={subtitle}
-      trailing={isExtendable && <ActionLabel label="Extend" />}
-      onPress={isExtendable ? () => router.push(`/sessions/new?seriesId=${session.seriesId}`) : undefined}
+    <ActionRow
+      icon={MapPin}
+      title={location}
+      actionLabel="Directions"
+      onPress={() => openUrl(getDirectionsUrl(location, Platform.OS))}
     />
   );
 }
 
-function LocationRow({ location }: { location: string }): ReactElement {
-  const { device } = useAdapters();
-  const { runAction } = useOverlays();
-  if (isOnlineLocation(location)) {
-    return (
-      <ListRow
-        icon={Video}
-        title="Online"
-        subtitle={location.replace(/^https?:\/\//i, '')}
-        trailing={<ActionLabel label="Join" />}
-        onPress={() => runAction(() => device.openUrl(location))}
-      />
-    );
-  }
+type ActionRowProps = { icon: IconSource; title: string; subtitle?: string; actionLabel: string; onPress: () => void };
+
+/** `actionLabel` wraps below `title` when one line is too short for both. */
+function ActionRow({ icon, title, subtitle, actionLabel, onPress }: ActionRowProps): ReactElement {
   return (
-    <RowContainer onPress={() => runAction(() => device.openUrl(getDirectionsUrl(location, Platform.OS)))}>
-      <Icon icon={MapPin} />
+    <RowContainer onPress={onPress}>
+      <Icon icon={icon} />
       <Column grow>
-        <Text variant="bodyStrong">{location}</Text>
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="bodyStrong" style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="label" color="primary">
+            {actionLabel}
+          </Text>
+        </Row>
+        {subtitle !== undefined && (
+          <Text variant="secondary" color="onSurfaceVariant" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
       </Column>
-      <ActionLabel label="Directions" />
     </RowContainer>
   );
 }
 
-function ActionLabel({ label }: { label: string }): ReactElement {
-  return (
-    <Text variant="label" color="primary">
-      {label}
-    </Text>
-  );
-}
+const styles = StyleSheet.create({ title: { flexShrink: 1 } });

@@ -1,4 +1,5 @@
 import type { Session } from '@tutor/domain';
+import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -13,7 +14,7 @@ export function StatusActions({ session }: { session: Session }): ReactElement {
   const { completeSession, completionSheet } = useSessionCompletion();
   const { changeStatus } = useSessionStatus();
   const [openSheet, setOpenSheet] = useState<'status' | 'cancel' | null>(null);
-  const { status } = session;
+  const { status, studentId, durationMin } = session;
 
   const closeSheet = (): void => setOpenSheet(null);
   const markCompleted = (): void => completeSession(session);
@@ -29,7 +30,16 @@ export function StatusActions({ session }: { session: Session }): ReactElement {
     <>
       {status === 'scheduled' && <Button icon={Check} label="Mark completed" onPress={markCompleted} />}
       {status === 'cancelled' ? (
-        <Button variant="tonal" icon={RotateCcw} label="Restore session" onPress={markScheduled} />
+        <Row align="stretch">
+          <Button compact grow variant="neutral" label="Restore session" onPress={markScheduled} />
+          <Button
+            compact
+            grow
+            variant="tonal"
+            label="Book a makeup"
+            onPress={() => router.push(`/sessions/new?studentId=${studentId}&durationMin=${durationMin}`)}
+          />
+        </Row>
       ) : (
         <Row align="stretch">
           {status === 'scheduled' ? (

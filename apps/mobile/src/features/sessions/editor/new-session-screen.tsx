@@ -10,6 +10,7 @@ import { DEFAULT_SERIES_END } from '../../session-series/series-end-fields';
 import { useSeriesBooking } from '../../session-series/use-series-booking';
 import { createSessionMutation } from '../mutations';
 import { useOverlapPrompt } from '../use-overlap-prompt';
+import { useRejectedSessionId } from '../use-rejected-session-id';
 import { newSessionParamsSchema } from './new-session-params';
 import { SessionForm } from './session-form';
 import { getSessionValues } from './session-values';
@@ -22,6 +23,7 @@ export function NewSessionScreen(): ReactElement {
   const enqueueWithOverlapPrompt = useOverlapPrompt();
   const rejectedSession = useRejectedInput(createSessionMutation);
   const rejectedSeries = useRejectedInput(createSeriesMutation);
+  const findRejectedId = useRejectedSessionId();
   const generatedId = useNewRowId();
   const [extendedPattern] = useState(() => findSeriesPattern(replica, seriesId, timeZone));
   const { bookSeries, previewSheet } = useSeriesBooking(extendedPattern?.templateSession.seriesId);
@@ -39,7 +41,7 @@ export function NewSessionScreen(): ReactElement {
     seriesDraft: SeriesDraft | null,
   ): Promise<domain.Instant | null> {
     if (seriesDraft) return bookSeries(details, seriesDraft);
-    const id = rejectedSession?.id ?? generatedId;
+    const id = rejectedSession?.id ?? findRejectedId(details.startsAt) ?? generatedId;
     const isSaved = await enqueueWithOverlapPrompt(createSessionMutation, { ...details, id });
     return isSaved ? details.startsAt : null;
   }

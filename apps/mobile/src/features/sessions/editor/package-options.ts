@@ -1,6 +1,6 @@
 import * as domain from '@tutor/domain';
 import type { Replica } from '../../../sync/replica';
-import { countBookedSessions } from '../../session-packages/selectors';
+import { listBookedSessions } from '../../session-packages/selectors';
 
 /** Returns the student's active packages, the first to expire first. A past session can use one that was active then. */
 export function listBookablePackages(
@@ -13,16 +13,18 @@ export function listBookablePackages(
   return domain.listActivePackages(sessionPackages, date < today ? date : today);
 }
 
-/** The credit that `editedSession` has booked or used counts as available to it. */
+/** Credits go to sessions in start order, so a session that already has the package competes only with earlier ones. */
 export function getPackageCapacity(
   replica: Replica,
   sessionPackage: domain.SessionPackage,
   editedSession: domain.Session | undefined,
 ): domain.PackageCapacity {
-  const hasOwnCredit =
-    editedSession?.packageId === sessionPackage.id &&
-    (editedSession.status === 'scheduled' || editedSession.creditUsed);
-  const creditCount =
-    domain.getRemainingCredits(sessionPackage) - countBookedSessions(replica, sessionPackage.id) + Number(hasOwnCredit);
-  return { unbookedCreditCount: Math.max(0, creditCount), expiresOn: sessionPackage.expiresOn };
+  const { id, expiresOn } = sessionPackage;
+  const linkedSession = editedSession?.packageId === id ? editedSession : undefined;
+  if (linkedSession?.creditUsed) return { unbookedCreditCount: 1, expiresOn };
+
+  const bookedCount = listBookedSessions(replica, id).filter(
+    ({ startsAt }) => !linkedSession || startsAt < linkedSession.startsAt,
+  ).length;
+  return { unbookedCreditCount: Math.max(0, domain.getRemainingCredits(sessionPackage) - bookedCount), expiresOn };
 }

@@ -2,9 +2,11 @@ import { formatCount, formatMonthDay, getRemainingCredits, type Session } from '
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useAdapters } from '../../../adapters/adapters-context';
 import { Button } from '../../../ui';
-import { useDisplay, useReplica } from '../../../workspace';
+import { useDisplay, useReplica, useSyncEngine } from '../../../workspace';
 import { ChoiceRow } from './choice-row';
 import { listBookablePackages } from './package-options';
 import type { SessionValues } from './session-values';
@@ -20,6 +22,7 @@ export function PackageRow({ values, editedSession, onChange }: PackageRowProps)
   const replica = useReplica();
   const display = useDisplay();
   const { studentId, packageId } = values;
+  const openNewPackage = useNewPackage(studentId, onChange);
   const linkedPackages = replica
     .listRowsByField('packages', 'studentId', studentId)
     .filter(({ id }) => id === packageId || id === editedSession?.packageId);
@@ -32,20 +35,34 @@ export function PackageRow({ values, editedSession, onChange }: PackageRowProps)
 
   return (
     <ChoiceRow
+      // Selecting a new package remounts the row, which closes its sheet.
+      key={packageId}
       icon={Ticket}
       label="Package"
       options={[...options, { value: null, title: 'No package' }]}
       value={packageId}
       footer={
-        <Button
-          variant="tonal"
-          icon={Plus}
-          label="New package"
-          disabled={studentId === ''}
-          onPress={() => router.push(`/packages/new?studentId=${studentId}`)}
-        />
+        <Button variant="tonal" icon={Plus} label="New package" disabled={studentId === ''} onPress={openNewPackage} />
       }
       onChange={onChange}
     />
   );
+}
+
+/** Returns the tap handler that opens the package editor. `onCreated` runs once that package is saved. */
+function useNewPackage(studentId: string, onCreated: (packageId: string) => void): () => void {
+  const { device } = useAdapters();
+  const [newId, setNewId] = useState<string | null>(null);
+  // The package is saved while this screen is covered, when `useReplica` is deferred.
+  const createdId = useStore(useSyncEngine().replicaStore, ({ replica }) => replica.findRow('packages', newId)?.id);
+  const handleCreated = useEffectEvent(onCreated);
+  useEffect(() => {
+    if (createdId) handleCreated(createdId);
+  }, [createdId]);
+
+  return () => {
+    const id = device.generateId();
+    setNewId(id);
+    router.push(`/packages/new?studentId=${studentId}&newId=${id}`);
+  };
 }

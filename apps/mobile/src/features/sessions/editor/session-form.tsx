@@ -1,9 +1,10 @@
 import { getLocalDate, type Instant, type Session, type SessionDetails } from '@tutor/domain';
 import { router } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { FormScreen } from '../../../forms';
-import { FieldError, RowGroup, Section } from '../../../ui';
+import { Banner, FieldError, RowGroup, Section } from '../../../ui';
 import { useDisplay, useReplica } from '../../../workspace';
 import { TimeZoneBanner } from '../../schedule/time-zone-banner';
 import { RepeatRow } from '../../session-series/repeat-row';
@@ -44,7 +45,7 @@ export function SessionForm({ title, preset, editedSession, onSubmit, children }
   const packageCapacity = sessionPackage && getPackageCapacity(replica, sessionPackage, editedSession);
   const seriesDraft = values.repeat && createSeriesDraft({ rule: values.repeat, startsAt, packageCapacity, timeZone });
   const dates = seriesDraft && !seriesDraft.errorMessage ? seriesDraft.dates : [date];
-  const showsWarnings = editedSession?.status !== 'cancelled';
+  const isCancelled = editedSession?.status === 'cancelled';
 
   async function saveSession({ repeat, ...details }: SessionOutput): Promise<boolean> {
     if (seriesDraft?.errorMessage) return false;
@@ -61,6 +62,9 @@ export function SessionForm({ title, preset, editedSession, onSubmit, children }
       onSubmit={saveSession}
       onSaved={() => router.dismissTo(`/?date=${getLocalDate(savedStart ?? startsAt, timeZone)}`)}
     >
+      {isCancelled && (
+        <Banner icon={CalendarX} tone="warning" title="Cancelled." message="Changes here don't restore this session." />
+      )}
       <StudentField studentId={studentId} errorText={errors.studentId?.message} onChange={selectStudent} />
       <Section title="When">
         <RowGroup>
@@ -72,7 +76,7 @@ export function SessionForm({ title, preset, editedSession, onSubmit, children }
         <FieldError message={seriesDraft?.errorMessage} />
         <TimeZoneBanner />
         <DurationField durationMin={values.durationMin} onChange={(durationMin) => setValues({ durationMin })} />
-        {showsWarnings && (
+        {!isCancelled && (
           <TimingWarning
             startsAt={startsAt}
             durationMin={values.durationMin}
@@ -97,8 +101,13 @@ export function SessionForm({ title, preset, editedSession, onSubmit, children }
           />
         </RowGroup>
         <FieldError message={errors.location?.message} />
-        {showsWarnings && sessionPackage && packageCapacity && (
-          <PackageWarning packageName={sessionPackage.name} capacity={packageCapacity} dates={dates} />
+        {!isCancelled && sessionPackage && (
+          <PackageWarning
+            sessionPackage={sessionPackage}
+            dates={dates}
+            editedSession={editedSession}
+            onSelectPackage={(packageId) => setValues({ packageId })}
+          />
         )}
       </Section>
       {children}
