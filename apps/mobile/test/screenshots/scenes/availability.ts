@@ -1,3 +1,5 @@
+import { createSlot } from '../../../../server/test/availability-factories';
+
 async function openTimeOffEditor(phone, rowName) {
   await phone.openPath('/availability');
   await phone.pressButton(rowName);
@@ -31,6 +33,23 @@ export const scenes = [
       await phone.page.getByLabel('Choose time').fill('15:00');
       await phone.pressButton('Done');
     },
+  },
+  {
+    name: 'hours-rejected',
+    async prepare(phone) {
+      await phone.openPath('/availability');
+      await phone.pressButton('Add Sunday hours');
+      await phone.setConnected(false);
+      await phone.pressButton('Save hours');
+      await createSlot(phone.client, { weekday: 0 });
+      await phone.setConnected(true);
+      await phone.pressButton("1 change didn't sync");
+    },
+  },
+  {
+    name: 'time-off-not-found',
+    phoneOptions: {},
+    prepare: (phone) => phone.openPath('/availability/time-off/unknown/edit'),
   },
   { name: 'time-off-editor-hours', prepare: (phone) => openTimeOffEditor(phone, /Fri, Jan 15/) },
 ];

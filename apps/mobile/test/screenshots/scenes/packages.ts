@@ -2,6 +2,7 @@ import { sortPackagesNewestFirst } from '@tutor/domain';
 import { getDemoStudentId } from '../../../../server/dev/demo/demo-students';
 import { createPackage, createStudent, fetchRows } from '../../../../server/test/factories';
 import { createPayment } from '../../../../server/test/payment-factories';
+import { failStorageWrites } from '../fail-storage-writes';
 
 async function openNewestPackage(phone, studentName) {
   const sessionPackages = sortPackagesNewestFirst(await fetchRows(phone.client, 'packages'));
@@ -55,6 +56,43 @@ export const scenes = [
       await phone.page.getByLabel('Days valid').fill('400');
       await phone.page.getByLabel('Already used').fill('12');
       await phone.pressButton('Save package');
+    },
+  },
+  {
+    name: 'package-failed-save',
+    async prepare(phone) {
+      await openNewestPackage(phone, 'Noah Kim');
+      await phone.pressButton('Renew package');
+      await failStorageWrites(phone.page);
+      await phone.pressButton('Save package');
+    },
+  },
+  {
+    name: 'payment-rejected',
+    async prepare(phone) {
+      const { id } = await createPackage(phone.client, { studentId: getDemoStudentId('Omar Haddad') });
+      await phone.openPath(`/packages/${id}`);
+      await phone.pressButton('Record payment');
+      await phone.setConnected(false);
+      await phone.pressButton('Save payment');
+      await phone.client.patch(`/v1/packages/${id}`, { currency: 'EUR' });
+      await phone.setConnected(true);
+      await phone.pressButton("1 change didn't sync");
+    },
+  },
+  {
+    name: 'package-long-text',
+    phoneOptions: {},
+    async prepare(phone) {
+      const student = await createStudent(phone.client, { name: 'Alexandria Featherstonehaugh-Cholmondeley' });
+      const { id } = await createPackage(phone.client, {
+        studentId: student.id,
+        name: 'Junior tournament preparation and match analysis, full season',
+        totalSessions: 100,
+        initialUsedSessions: 37,
+        price: '99999.99',
+      });
+      await phone.openPath(`/packages/${id}`);
     },
   },
   {

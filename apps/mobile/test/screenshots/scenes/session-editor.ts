@@ -76,6 +76,7 @@ export const scenes = [
   },
   {
     name: 'repeat-preview',
+    isPopulated: true,
     async prepare(phone) {
       await openWeeklyRepeat(phone);
       await phone.pressButton('Done');
