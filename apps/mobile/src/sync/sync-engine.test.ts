@@ -28,6 +28,11 @@ function answerWrites(phone, createResponse) {
     path === '/v1/students' ? createResponse(sendRequest) : sendRequest();
 }
 
+function dropPulls(phone) {
+  phone.network.interceptRequest = (sendRequest, { path }) =>
+    path === '/v1/sync' ? Promise.reject(new Error('Request lost')) : sendRequest();
+}
+
 function createErrorResponse(status) {
   return Response.json(
     { error: { code: 'test', message: '', details: {} } },
@@ -255,8 +260,7 @@ test('an entry that is resent after a restore does not overwrite a later entry',
   const client = await server.createClient();
   const { id } = await createStudent(client);
   const phone = await startPhone(client);
-  phone.network.interceptRequest = (sendRequest, { method }) =>
-    method === 'GET' ? Promise.reject(new Error('Request lost')) : sendRequest();
+  dropPulls(phone);
   await phone.enqueueMutation(updateStudentMutation, { id, level: 'Beginner' });
   await phone.attemptSync();
   phone.network.setConnected(false);

@@ -61,3 +61,12 @@ test.each(idCases.filter(({ routeName }) => FILTERING_ROUTES.includes(routeName)
     expect(JSON.stringify(response.body)).not.toContain(otherId);
   },
 );
+
+test.each(idCases.filter(({ routeName }) => FILTERING_ROUTES.includes(routeName)))(
+  "$routeName includes the caller's own $idName",
+  async ({ route, idName }) => {
+    const response = await sendSample(accounts.other, route);
+
+    expect(JSON.stringify(response.body)).toContain(accounts.other.rows.ids[idName]);
+  },
+);

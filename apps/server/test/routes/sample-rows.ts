@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { addMinutes } from '@tutor/domain';
 import type { Services } from '../../src/services';
 import { createPackage, createStudent, postOrThrow } from '../factories';
-import { createVideo, fetchSignedUrl, LANDSCAPE_CLIP, readFixture, sendBytes } from '../fixtures/video-fixtures';
+import {
+  createVideo,
+  fetchSignedUrl,
+  LANDSCAPE_CLIP,
+  readFixture,
+  sendBytes,
+  uploadThumbnail,
+} from '../fixtures/video-fixtures';
 import type { TestClient } from '../http-client';
 
 /** Creates one row of each kind, with its sessions on `date`, and returns their ids. */
@@ -17,6 +24,7 @@ export async function createSampleRows({ database }: Services, client: TestClien
   const { id: packageId } = await createPackage(client, { studentId });
   const { id: videoId } = await createVideo(client, { studentId });
   await sendBytes(await fetchSignedUrl(client, { id: videoId }, 'upload'), readFixture(LANDSCAPE_CLIP));
+  await uploadThumbnail(client, { id: videoId });
   const seriesId = randomUUID();
   const details = { seriesId, studentId, packageId, durationMin: 60, type: 'Private lesson' };
   const sessionId = await createRow('/v1/session-series', (id) => ({ ...details, occurrences: [{ id, startsAt }] }));

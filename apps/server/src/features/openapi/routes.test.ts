@@ -2,6 +2,7 @@ import { setUpTestServer } from '../../../test/set-up-test-server';
 import { ROUTES } from '../../registry';
 
 const server = setUpTestServer();
+const isResponseUndocumented = ({ kind, response }) => kind !== 'write' && !response;
 
 test("describes a request body with its schema's limits", async () => {
   const { body } = await server.createAnonymousClient().get('/openapi.json');
@@ -24,7 +25,7 @@ test('lists the path parameter and the headers of a write', async () => {
 });
 
 test('only pages, files and tus uploads lack a response schema', () => {
-  const paths = ROUTES.filter(({ kind, response }) => kind !== 'write' && !response).map(({ path }) => path);
+  const paths = ROUTES.filter(isResponseUndocumented).map(({ path }) => path);
 
   expect([...new Set(paths)].sort()).toEqual([
     '/openapi.json',
