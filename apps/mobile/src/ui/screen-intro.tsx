@@ -2,19 +2,29 @@ import type { ReactElement } from 'react';
 import { IconBadge, type IconSource } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
+import type { Tone } from './tokens';
 
-type ScreenIntroProps = { icon: IconSource; title: string; message: string };
+export type ScreenIntroProps = {
+  icon: IconSource;
+  tone?: Tone;
+  title: string;
+  message: string;
+  /** A status is centered; the introduction of a form is aligned with its fields. */
+  align?: 'left' | 'center';
+};
 
-/** Opens a screen that explains one action before the user takes it. */
-export function ScreenIntro({ icon, title, message }: ScreenIntroProps): ReactElement {
+/** Opens a screen that explains a status, or one action before the user takes it. */
+export function ScreenIntro({ icon, tone, title, message, align = 'left' }: ScreenIntroProps): ReactElement {
   return (
-    <Column gap="md">
-      <IconBadge icon={icon} size={56} />
+    <Column gap="md" align={align === 'center' ? 'center' : 'stretch'}>
+      <IconBadge icon={icon} tone={tone} size={56} />
       <Column gap="xs">
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" align={align}>
           {title}
         </Text>
-        <Text color="onSurfaceVariant">{message}</Text>
+        <Text color="onSurfaceVariant" align={align}>
+          {message}
+        </Text>
       </Column>
     </Column>
   );

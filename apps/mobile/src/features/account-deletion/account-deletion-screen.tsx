@@ -3,8 +3,7 @@ import { formatLocalDate, getLocalDate, type Instant } from '@tutor/domain';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useAccount, useAccountManager } from '../../account/account-context';
-import { Button, closeScreen, Screen, ScreenHeader, useOverlays } from '../../ui';
-import { ScreenIntroduction } from '../auth/screen-introduction';
+import { Button, closeScreen, Screen, ScreenHeader, ScreenIntro, useOverlays } from '../../ui';
 import { ConnectionBanner } from '../profile/connection-banner';
 import { DeletionRequestForm } from './deletion-request-form';
 import { DeletionScope } from './deletion-scope';
@@ -34,7 +33,7 @@ function OpenDeletionRequest({ requestedAt }: { requestedAt: Instant }): ReactEl
       footer={<Button label="Keep my account" loading={isPending} onPress={() => runAction(withdrawRequest)} />}
     >
       <ConnectionBanner message="Connect to withdraw your request." />
-      <ScreenIntroduction
+      <ScreenIntro
         icon={Hourglass}
         tone="warning"
         title="Deletion requested"

@@ -6,10 +6,9 @@ import * as v from 'valibot';
 import { useAccount, useAccountManager } from '../../account/account-context';
 import { hasErrorCode } from '../../api/errors';
 import { FormTextField, SubmitButton, useFormSubmission } from '../../forms';
-import { Screen, ScreenHeader } from '../../ui';
+import { Screen, ScreenHeader, ScreenIntro } from '../../ui';
 import { usePasswordFieldProps } from '../auth/credential-field-props';
 import { currentPasswordSchema } from '../auth/schemas';
-import { ScreenIntroduction } from '../auth/screen-introduction';
 import { ConnectionBanner } from '../profile/connection-banner';
 import { DeletionScope } from './deletion-scope';
 
@@ -40,7 +39,7 @@ export function DeletionRequestForm(): ReactElement {
       footer={<SubmitButton submission={submission} label="Request deletion" variant="destructive" />}
     >
       <ConnectionBanner message="Connect to send this request." />
-      <ScreenIntroduction
+      <ScreenIntro
         icon={Trash}
         tone="error"
         title="Delete your account"

@@ -6,17 +6,27 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../account/account-context';
-import { Button, Card, Column, Row, RowGroup, Screen, Section, Text } from '../../ui';
+import {
+  Button,
+  Card,
+  Column,
+  Row,
+  RowGroup,
+  Screen,
+  ScreenIntro,
+  Section,
+  Text,
+  type ScreenIntroProps,
+} from '../../ui';
 import { AccountDeletionRow } from '../account-deletion/account-deletion-row';
 import { BrandHeader } from '../auth/brand-header';
-import { ScreenIntroduction, type ScreenIntroductionProps } from '../auth/screen-introduction';
 import { useSignOut } from '../auth/use-sign-out';
 import { PushPermissionBanner } from '../notifications/push-permission-banner';
 import { ConnectionBanner } from '../profile/connection-banner';
 import { ApplicationSteps } from './application-steps';
 import { useStatusPolling } from './use-status-polling';
 
-const INTRODUCTIONS: Record<Exclude<AccountStatus, 'approved'>, ScreenIntroductionProps> = {
+const INTRODUCTIONS: Record<Exclude<AccountStatus, 'approved'>, ScreenIntroProps> = {
   pending: {
     icon: Hourglass,
     tone: 'warning',
@@ -59,7 +69,7 @@ export function ApprovalGateScreen(): ReactElement | null {
     >
       <ConnectionBanner message="This is your last known status." />
       <Column gap="lg" justify="center" style={styles.status}>
-        <ScreenIntroduction align="center" {...INTRODUCTIONS[status]} />
+        <ScreenIntro align="center" {...INTRODUCTIONS[status]} />
         {status === 'pending' && (
           <>
             <ApplicationSteps professional={professional} />

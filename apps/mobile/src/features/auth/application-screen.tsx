@@ -9,13 +9,12 @@ import { resolveTimeZone } from '../../account/resolve-time-zone';
 import { useAdapters } from '../../adapters/adapters-context';
 import { hasErrorCode } from '../../api/errors';
 import { FormTextField, useDiscardPrompt, useFormSubmission } from '../../forms';
-import { Button, Screen, ScreenHeader, useOverlays } from '../../ui';
+import { Button, Screen, ScreenHeader, ScreenIntro, useOverlays } from '../../ui';
 import { AuthSubmitButton } from './auth-submit-button';
 import { usePasswordFieldProps } from './credential-field-props';
 import { describeError } from './describe-error';
 import { requestSignUp, requestSignUpCode } from './requests';
 import { applicationSchema } from './schemas';
-import { ScreenIntroduction } from './screen-introduction';
 
 export function ApplicationScreen(): ReactElement {
   const { email } = useLocalSearchParams<{ email?: string }>();
@@ -56,7 +55,7 @@ function ApplicationForm({ email }: { email: string }): ReactElement {
 
   return (
     <Screen header={<ScreenHeader />} footer={<AuthSubmitButton submission={submission} label="Send application" />}>
-      <ScreenIntroduction
+      <ScreenIntro
         icon={MailOpen}
         title="Check your email"
         message={`Enter the code we sent to ${email}. It works for ${SIGN_UP_CODE_LIFETIME_MIN} minutes.`}

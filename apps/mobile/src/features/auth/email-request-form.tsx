@@ -3,14 +3,13 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormTextField, useFormSubmission } from '../../forms';
-import { Screen, ScreenHeader } from '../../ui';
+import { Screen, ScreenHeader, ScreenIntro, type ScreenIntroProps } from '../../ui';
 import { AuthSubmitButton } from './auth-submit-button';
 import { EMAIL_FIELD_PROPS } from './credential-field-props';
 import { describeError } from './describe-error';
 import { emailRequestSchema } from './schemas';
-import { ScreenIntroduction, type ScreenIntroductionProps } from './screen-introduction';
 
-type EmailRequestFormProps = ScreenIntroductionProps & {
+type EmailRequestFormProps = ScreenIntroProps & {
   submitLabel: string;
   onSubmit: (email: string) => Promise<void>;
 };
@@ -22,7 +21,7 @@ export function EmailRequestForm({ submitLabel, onSubmit, ...introduction }: Ema
   const submission = useFormSubmission({ form, describeError, onSubmit: (values) => onSubmit(values.email) });
   return (
     <Screen header={<ScreenHeader />} footer={<AuthSubmitButton submission={submission} label={submitLabel} />}>
-      <ScreenIntroduction {...introduction} />
+      <ScreenIntro {...introduction} />
       <FormTextField
         control={form.control}
         name="email"

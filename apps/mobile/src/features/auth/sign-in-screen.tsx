@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useAccountManager } from '../../account/account-context';
 import { FormTextField, useFormSubmission } from '../../forms';
-import { Button, Column, Row, Screen, SPACING, Text } from '../../ui';
+import { Button, Column, COMPACT_MAX_FONT_SCALE, Row, Screen, SPACING, Text } from '../../ui';
 import { AuthSubmitButton } from './auth-submit-button';
 import { BrandHeader } from './brand-header';
 import { EMAIL_FIELD_PROPS, usePasswordFieldProps } from './credential-field-props';
@@ -34,7 +34,7 @@ export function SignInScreen(): ReactElement {
     <Screen header={<BrandHeader />} footer={<AuthSubmitButton submission={submission} label="Sign in" />}>
       <SignInIllustration />
       <Column gap="xs" style={styles.introduction}>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant="display" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           Ready for every session
         </Text>
         <Text color="onSurfaceVariant">Your whole practice, even without a signal.</Text>

@@ -16,7 +16,7 @@ export function SignOutSheet({ unsentWork, onClose }: SignOutSheetProps): ReactE
   const { professional } = useAccount();
   const { runAction, requestConfirmation } = useOverlays();
   const unsentItems = [
-    { icon: CloudUpload, count: unsentWork.editCount, noun: 'unsent edit' },
+    { icon: CloudUpload, count: unsentWork.editCount, noun: 'unsent change' },
     { icon: NotebookPen, count: unsentWork.draftCount, noun: 'record draft' },
     { icon: Video, count: unsentWork.videoCount, noun: 'unsent video' },
   ]

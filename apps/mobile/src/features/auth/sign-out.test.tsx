@@ -42,7 +42,9 @@ test('names the unsent edits, drafts and videos', async () => {
 
   await pressButton('Sign out');
 
-  expect(await screen.findByLabelText('Sign out?')).toHaveTextContent(/1 unsent edit.*1 record draft.*1 unsent video/);
+  expect(await screen.findByLabelText('Sign out?')).toHaveTextContent(
+    /1 unsent change.*1 record draft.*1 unsent video/,
+  );
 });
 
 test('keeps unsent work for the next sign-in', async () => {

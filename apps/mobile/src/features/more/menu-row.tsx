@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { Icon, IconBadge, ListRow, Row, StatusChip, type IconSource, type Tone } from '../../ui';
+import { StyleSheet } from 'react-native';
+import { Icon, IconBadge, Row, RowContainer, StatusChip, Text, type IconSource, type Tone } from '../../ui';
 
 export const MENU_ICON_SIZE = 34;
 
@@ -10,17 +11,17 @@ type MenuRowProps = { icon: IconSource; tone?: Tone; title: string; badge?: RowB
 
 export function MenuRow({ icon, tone, title, badge, onPress }: MenuRowProps): ReactElement {
   return (
-    <ListRow
-      leading={<IconBadge icon={icon} tone={tone} size={MENU_ICON_SIZE} />}
-      title={title}
-      accessibilityLabel={badge ? `${title}, ${badge.label}` : title}
-      trailing={
-        <Row>
-          {badge && <StatusChip {...badge} />}
-          <Icon icon={ChevronRight} size={18} />
-        </Row>
-      }
-      onPress={onPress}
-    />
+    <RowContainer accessibilityLabel={badge ? `${title}, ${badge.label}` : title} onPress={onPress}>
+      <IconBadge icon={icon} tone={tone} size={MENU_ICON_SIZE} />
+      <Row wrap justify="space-between" style={styles.content}>
+        <Text variant="rowTitle" style={styles.title}>
+          {title}
+        </Text>
+        {badge && <StatusChip {...badge} />}
+      </Row>
+      <Icon icon={ChevronRight} size={18} />
+    </RowContainer>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 }, title: { flexShrink: 1 } });

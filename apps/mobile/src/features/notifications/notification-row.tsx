@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   Column,
+  COMPACT_MAX_FONT_SCALE,
   createThemedStyles,
   FONT_FAMILIES,
   IconBadge,
@@ -42,17 +43,15 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       <IconBadge icon={targetType === 'student' ? Users : icon} tone={read ? 'neutral' : tone} />
       <Column grow gap="xxs">
         <Row align="flex-start">
-          <Text numberOfLines={2} style={[styles.title, !read && styles.unreadTitle]}>
-            {title}
-          </Text>
+          <Text style={[styles.title, !read && styles.unreadTitle]}>{title}</Text>
           <Row>
-            <Text variant="secondary" color="onSurfaceVariant">
+            <Text variant="secondary" color="onSurfaceVariant" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
               {receivedText}
             </Text>
             {!read && <View style={styles.unreadDot} />}
           </Row>
         </Row>
-        <Text variant="secondary" color="onSurfaceVariant" numberOfLines={2}>
+        <Text variant="secondary" color="onSurfaceVariant" numberOfLines={3}>
           {body}
         </Text>
       </Column>

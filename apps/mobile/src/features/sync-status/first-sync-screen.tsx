@@ -34,7 +34,7 @@ export function FirstSyncScreen(): ReactElement {
         title="Can't load your schedule"
         message={
           isOnline
-            ? 'Something went wrong. Try again in a moment.'
+            ? 'Something went wrong while loading it. Wait a moment and try again.'
             : 'Connect once to download it. After that, the app works without a signal.'
         }
       />

@@ -14,7 +14,7 @@ export function MutationContent({ mutation, chip }: { mutation: PendingMutation;
   return (
     <Column gap="sm">
       <Row justify="space-between">
-        <Text variant="rowTitle" style={styles.value}>
+        <Text variant="rowTitle" style={styles.title}>
           {MUTATION_DEFINITIONS.find(({ type }) => type === mutation.type)?.label}
         </Text>
         {chip}
@@ -40,7 +40,7 @@ export function MutationContent({ mutation, chip }: { mutation: PendingMutation;
 
 export function FieldList({ fields }: { fields: readonly FieldDescription[] }): ReactElement[] {
   return fields.map(({ label, value }) => (
-    <Row key={label} align="baseline">
+    <Row key={label} wrap align="baseline">
       <Text variant="secondary" color="onSurfaceVariant" style={styles.label}>
         {label}
       </Text>
@@ -51,4 +51,9 @@ export function FieldList({ fields }: { fields: readonly FieldDescription[] }): 
   ));
 }
 
-const styles = StyleSheet.create({ label: { width: '28%' }, value: { flex: 1 } });
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+  // At a large text size a long label pushes its value to the next line.
+  label: { minWidth: '32%' },
+  value: { flexGrow: 1, flexBasis: '60%' },
+});

@@ -30,7 +30,10 @@ export const scenes = [
     name: 'more',
     phoneOptions: { hasDemoData: true, email: 'dana@example.com' },
     isPopulated: true,
-    prepare: (phone) => phone.openPath('/more'),
+    async prepare(phone) {
+      await phone.server.call('runJob', 'create-due-notifications');
+      await phone.openPath('/more');
+    },
   },
   { name: 'profile', isPopulated: true, prepare: (phone) => phone.openPath('/profile') },
   {

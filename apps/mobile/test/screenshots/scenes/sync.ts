@@ -1,4 +1,5 @@
 import { getDemoStudentId } from '../../../../server/dev/demo/demo-students';
+import { createSession } from '../../../../server/test/factories';
 
 const STUDENT_ID = getDemoStudentId('Mia Torres');
 
@@ -54,6 +55,27 @@ export const scenes = [
     async prepare(phone) {
       await editGoalsOffline(phone);
       await phone.pressButton(/You're offline/);
+    },
+  },
+  {
+    name: 'sync-after-restore',
+    phoneOptions: {},
+    isPopulated: true,
+    async prepare(phone) {
+      const session = await createSession(phone.client, { startsAt: '2027-01-13T20:00:00.000Z' });
+      await phone.openPath(`/sessions/${session.id}/edit`);
+      await phone.setConnected(false);
+      await phone.pressButton(/^Location/);
+      await phone.page.getByRole('textbox', { name: /^Location/ }).fill('Court 5');
+      await phone.pressButton('Done');
+      await phone.pressButton(/^Save/);
+      await phone.server.call('runSql', `delete from sessions where id = '${session.id}'`);
+      await phone.server.call(
+        'runSql',
+        `update professionals set sync_epoch = gen_random_uuid() where id = '${phone.account.professionalId}'`,
+      );
+      await phone.setConnected(true);
+      await phone.pressButton("1 change didn't sync");
     },
   },
   { name: 'sync-empty', phoneOptions: {}, prepare: (phone) => phone.openPath('/sync') },
