@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createReadyVideo } from '../../server/test/fixtures/video-fixtures';
-import { pressButton, runUserAction } from './user-actions';
+import { runUserAction } from './user-actions';
 
 /** An account with one ready 30-second video, on a phone whose app has not been launched. */
 export async function createPhoneWithVideo(app) {

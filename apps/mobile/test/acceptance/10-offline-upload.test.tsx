@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { fetchRows } from '../../../server/test/factories';
 import { setUpApp } from '../set-up-app';
-import { pressButton } from '../user-actions';
 import { createPhoneWithStudent, findVideoRow, saveRecording } from '../video-actions';
 
 const app = setUpApp();
