@@ -29,3 +29,21 @@ test('does not ask for the microphone when the camera is denied', async () => {
 
   expect(VisionCamera.requestMicrophonePermission).not.toHaveBeenCalled();
 });
+
+test('asks for the microphone once the camera is granted', async () => {
+  setPromptAnswers('not-determined', 'not-determined');
+  VisionCamera.requestCameraPermission.mockResolvedValue(true);
+
+  await nativeCameraPermissions.requestAccess();
+
+  expect(VisionCamera.requestMicrophonePermission).toHaveBeenCalledTimes(1);
+});
+
+test('does not ask for permissions that are already granted', async () => {
+  setPromptAnswers('authorized', 'authorized');
+
+  await nativeCameraPermissions.requestAccess();
+
+  expect(VisionCamera.requestCameraPermission).not.toHaveBeenCalled();
+  expect(VisionCamera.requestMicrophonePermission).not.toHaveBeenCalled();
+});

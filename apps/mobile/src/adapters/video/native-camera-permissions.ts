@@ -11,7 +11,10 @@ function getAccess(): CameraAccess {
 export const nativeCameraPermissions: CameraPermissions = {
   getAccess,
   async requestAccess() {
-    if (await VisionCamera.requestCameraPermission()) await VisionCamera.requestMicrophonePermission();
+    // On Android, vision-camera asks the system even for a granted permission, which delays the camera.
+    const { hasCamera, hasMicrophone } = getAccess();
+    const isCameraGranted = hasCamera || (await VisionCamera.requestCameraPermission());
+    if (isCameraGranted && !hasMicrophone) await VisionCamera.requestMicrophonePermission();
     return getAccess();
   },
 };
