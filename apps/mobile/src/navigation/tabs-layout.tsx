@@ -16,7 +16,6 @@ import {
   Text,
   Touchable,
 } from '../ui';
-import { renderReplicaScreen } from '../workspace';
 
 const TABS = [
   { name: 'index', label: 'Schedule', icon: CalendarDays },
@@ -27,13 +26,7 @@ const TABS = [
 ] as const;
 
 export function TabsLayout(): ReactElement {
-  return (
-    <Tabs
-      screenLayout={renderReplicaScreen}
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-    />
-  );
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
 }
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {

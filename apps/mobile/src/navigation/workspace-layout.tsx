@@ -6,7 +6,7 @@ import { PushRegistration } from '../features/notifications/push-registration';
 import { PushTapHandler } from '../features/notifications/push-tap-handler';
 import { FirstSyncScreen } from '../features/sync-status/first-sync-screen';
 import { VideoUploadProvider } from '../features/videos/video-upload-provider';
-import { DisplayProvider, renderReplicaScreen, ReplicaProvider, SyncEngineContext, useSyncEngine } from '../workspace';
+import { DisplayProvider, SyncEngineContext, useSyncEngine } from '../workspace';
 import { StackLayout } from './stack-layout';
 
 export function WorkspaceLayout(): ReactElement {
@@ -23,9 +23,7 @@ function ApprovedWorkspace(): ReactElement | null {
   return (
     <SyncEngineContext value={syncEngine}>
       <DisplayProvider>
-        <ReplicaProvider>
-          <LoadedWorkspace />
-        </ReplicaProvider>
+        <LoadedWorkspace />
       </DisplayProvider>
     </SyncEngineContext>
   );
@@ -37,7 +35,7 @@ function LoadedWorkspace(): ReactElement | null {
   if (loadPhase === 'firstSync') return <FirstSyncScreen />;
   return (
     <VideoUploadProvider>
-      <StackLayout screenLayout={renderReplicaScreen}>
+      <StackLayout>
         <PushRegistration />
         <PushTapHandler />
       </StackLayout>

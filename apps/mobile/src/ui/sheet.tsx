@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
@@ -64,6 +64,7 @@ function SheetSurface({ title, header, onClose, footer, fullHeight, children }: 
   useEffect(() => openProgress.set(withTiming(1, { duration: 200 })), [openProgress]);
   useEffect(() => registerModal(), [registerModal]);
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBackPress();
       return true;

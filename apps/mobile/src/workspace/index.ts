@@ -1,4 +1,4 @@
 export * from './display-context';
 export * from './mutation-hooks';
-export * from './replica-context';
 export * from './sync-hooks';
+export * from './use-replica';

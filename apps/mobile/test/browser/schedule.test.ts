@@ -22,7 +22,7 @@ function locateButton(name) {
 }
 
 /** Drags one finger horizontally with the browser's own touch input. */
-async function swipe({ startX, endX, y = 450 }) {
+async function swipeHorizontally({ startX, endX, y = 450 }) {
   const devTools = await phone.context.newCDPSession(phone.page);
   await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: startX, y }] });
   for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
@@ -59,7 +59,7 @@ test('swiping left shows the next day', async () => {
   await phone.openPath('/');
   await waitForMountedButton(/^Mia Torres/);
 
-  await swipe({ startX: 360, endX: 40 });
+  await swipeHorizontally({ startX: 360, endX: 40 });
 
   await waitForVisibleBox(/^Mia Torres/);
   expect(await readTitle()).toBe('Go to date, Tomorrow, Wednesday, Jan 13');
@@ -70,7 +70,7 @@ test('swiping right shows the previous week', async () => {
   await openWeek();
   await waitForMountedButton(/^Mia Torres/);
 
-  await swipe({ startX: 70, endX: 370 });
+  await swipeHorizontally({ startX: 70, endX: 370 });
 
   await waitForVisibleBox(/^Mia Torres/);
   expect(await readTitle()).toBe('Go to date, Jan 4–10, 1 session · 1 h');
@@ -80,7 +80,7 @@ test('swiping the week strip shows the first day of the next week', async () => 
   await phone.openPath('/');
   await waitForMountedButton(/^Monday, January 18/);
 
-  await swipe({ startX: 360, endX: 40, y: 140 });
+  await swipeHorizontally({ startX: 360, endX: 40, y: 140 });
 
   await waitForVisibleBox(/^Monday, January 18/);
   expect(await readTitle()).toBe('Go to date, Monday, Jan 18');

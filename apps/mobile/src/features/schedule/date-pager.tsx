@@ -9,7 +9,6 @@ import {
   type ViewStyle,
   type ViewToken,
 } from 'react-native';
-import { ReplicaScope } from '../../workspace';
 
 /** The list has this many pages on each side of its anchor date. Scroll offsets lose precision in a much longer one. */
 const PAGE_RADIUS = 200;
@@ -122,9 +121,8 @@ function PageList({ date, daysPerPage, onDateChange, renderPage, anchorDate, pag
   );
 }
 
-/** A neighbouring page mounts and updates at low priority, so it never delays the visible one. */
+/** A neighbouring page mounts at low priority, so it never delays the visible one. */
 function PageContent({ isVisible, children }: { isVisible: boolean; children: ReactElement }): ReactElement | null {
   const isPastFirstFrame = useDeferredValue(true, false);
-  if (!isVisible && !isPastFirstFrame) return null;
-  return <ReplicaScope isVisible={isVisible}>{children}</ReplicaScope>;
+  return isVisible || isPastFirstFrame ? children : null;
 }
