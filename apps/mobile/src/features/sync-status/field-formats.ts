@@ -1,7 +1,12 @@
 import * as domain from '@tutor/domain';
 import type { Replica } from '../../sync/replica';
 
-export type DescriptionContext = { replica: Replica; display: domain.DisplayContext };
+export type DescriptionContext = {
+  replica: Replica;
+  display: domain.DisplayContext;
+  /** The currency in the mutation's input. Another device may have changed the package's since. */
+  enteredCurrency?: string;
+};
 export type Fields = Record<string, unknown>;
 
 type FormatValue<Value> = (value: Value, context: DescriptionContext, row: Fields) => string | undefined;
@@ -21,8 +26,9 @@ const formatInstant: FormatValue<string> = (instant, { display }) => domain.form
 const formatBoolean: FormatValue<boolean> = (value) => (value ? 'Yes' : 'No');
 
 /** A package has its own currency, and a payment has its package's. */
-const formatAmount: FormatValue<domain.Price> = (amount, { replica }, row) => {
-  const { currency } = replica.findRow('packages', row.packageId as string | undefined) ?? row;
+const formatAmount: FormatValue<domain.Price> = (amount, { replica, enteredCurrency }, row) => {
+  const sessionPackage = replica.findRow('packages', row.packageId as string | undefined) ?? row;
+  const currency = enteredCurrency ?? sessionPackage.currency;
   return typeof currency === 'string' ? domain.formatMoney(amount, currency) : domain.formatPriceInput(amount);
 };
 

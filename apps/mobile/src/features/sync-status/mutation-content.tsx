@@ -8,7 +8,8 @@ import { describeChange, type FieldDescription } from './describe-change';
 
 /** The name and content of a queued edit, as they were when the user saved it. */
 export function MutationContent({ mutation, chip }: { mutation: PendingMutation; chip?: ReactNode }): ReactElement {
-  const context = { replica: useReplica(), display: useDisplay() };
+  const { currency: enteredCurrency } = mutation.input as { currency?: string };
+  const context = { replica: useReplica(), display: useDisplay(), enteredCurrency };
   const { changes, changeCount } = mutation.preview;
   const descriptions = changes.map((change) => describeChange(change, context));
   return (

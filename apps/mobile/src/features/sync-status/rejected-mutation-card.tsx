@@ -21,6 +21,9 @@ export function RejectedMutationCard({ rejected }: { rejected: RejectedMutation 
   const { requestConfirmation, runAction } = useOverlays();
   const context = { replica: useReplica(), display: useDisplay() };
   const editorPath = MUTATION_DEFINITIONS.find(({ type }) => type === mutation.type)?.getEditorPath?.(mutation.input);
+  const isEditedRowMissing = mutation.preview.changes.some(
+    (change) => change.type === 'update' && !context.replica.findRow(change.table, change.id),
+  );
 
   async function confirmDiscard(): Promise<void> {
     const dependentsText =
@@ -55,7 +58,7 @@ export function RejectedMutationCard({ rejected }: { rejected: RejectedMutation 
         onPress={() => runAction(() => retryMutation(mutation.id))}
       />
       <Row>
-        {editorPath !== undefined && (
+        {editorPath !== undefined && !isEditedRowMissing && (
           <Button compact grow variant="neutral" label="Edit" onPress={() => openEditor(editorPath)} />
         )}
         <Button compact grow variant="danger" label="Discard" onPress={() => runAction(confirmDiscard)} />
@@ -65,6 +68,8 @@ export function RejectedMutationCard({ rejected }: { rejected: RejectedMutation 
 }
 
 function describeRejection({ code, details }: ErrorBody, { replica, display }: DescriptionContext): string {
+  const [invalidField] = (details.fields ?? []) as { field: string }[];
+  if (invalidField?.field === 'currency') return "The currency no longer matches the package's.";
   const overlappedIds = code === 'session_overlap' ? (details.sessionIds as string[]) : [];
   const session = replica.findRow('sessions', overlappedIds[0]);
   if (!session) return getErrorCodeMessage(code);

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createStudent, fetchRows } from '../../../../server/test/factories';
+import { createPackage, createStudent, fetchRows } from '../../../../server/test/factories';
+import { createMessage } from '../../../../server/test/record-factories';
 import { setUpApp } from '../../../test/set-up-app';
 import { fillField, pressButton } from '../../../test/user-actions';
 
@@ -68,6 +69,38 @@ test('a rejected edit is discarded after a confirmation', async () => {
   await pressButton('Discard change');
 
   expect(await screen.findByText('Nothing waiting to sync')).toBeOnTheScreen();
+});
+
+test('an edit of a deleted row does not offer its editor', async () => {
+  const phone = await app.createPhone();
+  const { id } = await createMessage(phone.client, { studentId: (await createStudent(phone.client)).id });
+  await phone.launchApp(`/messages/${id}/edit`);
+  await fillField('Message', 'Bring new strings');
+  await phone.setConnected(false);
+  await pressButton(/^Save/);
+  await phone.client.delete(`/v1/messages/${id}`);
+
+  await phone.setConnected(true);
+  await pressButton("1 change didn't sync");
+
+  await screen.findByRole('button', { name: 'Discard' });
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull());
+});
+
+test('a rejected payment keeps the currency that it was entered in', async () => {
+  const phone = await app.createPhone();
+  const { id } = await createPackage(phone.client);
+  await phone.launchApp(`/packages/${id}`);
+  await phone.setConnected(false);
+  await pressButton('Record payment');
+  await pressButton('Save payment');
+  await phone.client.patch(`/v1/packages/${id}`, { currency: 'EUR' });
+
+  await phone.setConnected(true);
+  await screen.findAllByText(/€550/);
+  await pressButton("1 change didn't sync");
+
+  expect(await screen.findByText('$550')).toBeOnTheScreen();
 });
 
 test('a winning edit shows the value that it replaced', async () => {
