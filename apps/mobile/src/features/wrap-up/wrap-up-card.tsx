@@ -5,7 +5,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAdapters } from '../../adapters/adapters-context';
-import { Avatar, Button, Card, ListRow, Row, SPACING } from '../../ui';
+import { Avatar, Button, Card, Column, ListRow, Row, SPACING } from '../../ui';
 import { useDisplay, useReplica } from '../../workspace';
 import { useSessionStatus } from '../sessions/use-session-status';
 
