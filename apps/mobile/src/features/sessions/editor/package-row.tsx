@@ -3,10 +3,9 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { useAdapters } from '../../../adapters/adapters-context';
 import { Button } from '../../../ui';
-import { useDisplay, useReplica, useSyncEngine } from '../../../workspace';
+import { useDisplay, useReplica } from '../../../workspace';
 import { ChoiceRow } from './choice-row';
 import { listBookablePackages } from './package-options';
 import type { SessionValues } from './session-values';
@@ -53,8 +52,7 @@ export function PackageRow({ values, editedSession, onChange }: PackageRowProps)
 function useNewPackage(studentId: string, onCreated: (packageId: string) => void): () => void {
   const { device } = useAdapters();
   const [newId, setNewId] = useState<string | null>(null);
-  // The package is saved while this screen is covered, when `useReplica` is deferred.
-  const createdId = useStore(useSyncEngine().replicaStore, ({ replica }) => replica.findRow('packages', newId)?.id);
+  const createdId = useReplica().findRow('packages', newId)?.id;
   const handleCreated = useEffectEvent(onCreated);
   useEffect(() => {
     if (createdId) handleCreated(createdId);
