@@ -1,4 +1,4 @@
-import type { Row, RowChange, RowDelete, RowUpdate, TableName } from '@tutor/domain';
+import type { Row, RowChange, RowDelete, RowReference, RowUpdate, TableName } from '@tutor/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { ApiError } from '../http/api-error';
 import type { SyncColumns } from './schema';
@@ -54,30 +54,39 @@ async function saveUpdate(transaction: WriteTransaction, update: RowUpdate): Pro
     returning previous.*
   `.execute(database);
   const [previousRow] = rows;
-  if (previousRow && !update.isSideEffect) resolveConflict(transaction, update, previousRow);
+  if (!previousRow || update.isSideEffect || !hasConcurrentEdit(transaction, previousRow)) return;
+
+  assertEditIsLater(transaction, update, previousRow);
+  const overwrittenFields = Object.fromEntries(Object.keys(update.fields).map((name) => [name, previousRow[name]]));
+  transaction.overwrittenEdits.push({ table: update.table, id: update.id, overwrittenFields });
 }
 
-/** When another client edited the row after `baseVersion`, the later edit wins. Throwing rolls the update back. */
-function resolveConflict(
-  { baseVersion, clientId, editedAt, overwrittenEdits }: WriteTransaction,
-  { table, id, fields }: RowUpdate,
-  previousRow: SyncColumns & Record<string, unknown>,
-): void {
-  const isOwnEdit = clientId !== null && previousRow.updatedByClientId === clientId;
-  if (baseVersion === null || previousRow.editedVersion <= baseVersion || isOwnEdit) return;
-  if (editedAt < previousRow.updatedAt) {
-    const message = `${table} row ${id} was edited at ${previousRow.updatedAt}, after X-Edited-At ${editedAt}`;
-    throw new ApiError(409, 'edit_conflict', message, { table, id, updatedAt: previousRow.updatedAt });
-  }
-  const overwrittenFields = Object.fromEntries(Object.keys(fields).map((name) => [name, previousRow[name]]));
-  overwrittenEdits.push({ table, id, overwrittenFields });
-}
-
-async function saveDeletion(transaction: WriteTransaction, { table, id }: RowDelete): Promise<void> {
+async function saveDeletion(transaction: WriteTransaction, deletion: RowDelete): Promise<void> {
   const { database, professionalId, version } = transaction;
-  await sql`
-    with deleted as (delete from ${sql.table(table)} where professional_id = ${professionalId} and id = ${id} returning *)
-    insert into deleted_rows (professional_id, version, table_name, row_id)
-    select professional_id, ${version}, ${table}, id from deleted
+  const { table, id } = deletion;
+  const { rows } = await sql<SyncColumns>`
+    delete from ${sql.table(table)} where professional_id = ${professionalId} and id = ${id} returning *
   `.execute(database);
+  const [deletedRow] = rows;
+  if (!deletedRow) return;
+
+  if (hasConcurrentEdit(transaction, deletedRow)) assertEditIsLater(transaction, deletion, deletedRow);
+  await database.insertInto('deletedRows').values({ professionalId, version, tableName: table, rowId: id }).execute();
+}
+
+/** True when another client edited `row` after the version that this client had seen. */
+function hasConcurrentEdit({ baseVersion, clientId }: WriteTransaction, row: SyncColumns): boolean {
+  const isOwnEdit = clientId !== null && row.updatedByClientId === clientId;
+  return baseVersion !== null && row.editedVersion > baseVersion && !isOwnEdit;
+}
+
+/** The later of two concurrent edits wins. Throwing rolls the transaction back. */
+function assertEditIsLater(
+  { editedAt }: WriteTransaction,
+  { table, id }: RowReference,
+  { updatedAt }: SyncColumns,
+): void {
+  if (editedAt >= updatedAt) return;
+  const message = `${table} row ${id} was edited at ${updatedAt}, after X-Edited-At ${editedAt}`;
+  throw new ApiError(409, 'edit_conflict', message, { table, id, updatedAt });
 }

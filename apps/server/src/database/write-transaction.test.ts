@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createCompletedSession, createPackage, createStudent, fetchRow } from '../../test/factories';
+import { createMessage } from '../../test/record-factories';
 import { setUpTestServer } from '../../test/set-up-test-server';
 
 const server = setUpTestServer();
@@ -90,4 +91,15 @@ test('a credit count does not conflict with an earlier edit of the package', asy
   const response = await client.patch(`/v1/packages/${sessionPackage.id}`, { name: 'Spring' }, headers);
 
   expect(response.body).toEqual({ version: 5 });
+});
+
+test('a deletion does not remove a row that another client edited later', async () => {
+  const client = await server.createClient();
+  const message = await createMessage(client, { studentId: (await createStudent(client)).id });
+  const path = `/v1/messages/${message.id}`;
+  await client.patch(path, { body: 'Later text' }, buildEditHeaders('tablet', '2027-01-12T08:00:00Z', 2));
+
+  await client.delete(path, buildEditHeaders('phone', '2027-01-12T07:55:00Z', 2));
+
+  expect(await fetchRow(client, 'messages', message.id)).toMatchObject({ body: 'Later text' });
 });
