@@ -41,7 +41,12 @@ export async function createServer(config: ServerConfig, adapters: ServerAdapter
     uploadLocker: createUploadLocker(config.databaseUrl, adapters.logger),
   };
   const handleRequest = createHttpApp(services, ROUTES).callback();
-  httpServer.on('request', (request, response) => void handleRequest(request, response));
+  // A handler can outlive its connection, so closing the HTTP server does not wait for it.
+  const runningHandlers = new Set<Promise<void>>();
+  httpServer.on('request', (request, response) => {
+    const handler = handleRequest(request, response).finally(() => runningHandlers.delete(handler));
+    runningHandlers.add(handler);
+  });
   const stopSocketServer = await startSocketServer(services, httpServer);
   let stopJobRunner: (() => Promise<void>) | undefined;
 
@@ -59,6 +64,7 @@ export async function createServer(config: ServerConfig, adapters: ServerAdapter
       await Promise.all([once(httpServer.close(), 'close'), stopSocketServer(), stopJobRunner?.()]);
       clearTimeout(shutdownTimer);
       clearInterval(idleTimer);
+      await Promise.all(runningHandlers);
       await Promise.all([services.pool.end(), services.exportConnection.pool.end(), services.uploadLocker.close()]);
     },
   };
