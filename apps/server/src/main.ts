@@ -1,5 +1,6 @@
 import fs from 'node:fs/promises';
 import dotenv from 'dotenv';
+import pino from 'pino';
 import { systemClock } from './adapters/clock';
 import { createExpoPushSender } from './adapters/expo-push-sender';
 import { createSmtpMailer } from './adapters/mailer';
@@ -13,7 +14,8 @@ import { createLogger } from './logger';
 async function main(): Promise<void> {
   dotenv.config({ quiet: true });
   const environment = parseEnvironment(process.env);
-  const logger = createLogger('info');
+  // Buffering saves one system call per request. pino flushes the rest when the process exits.
+  const logger = createLogger('info', pino.destination({ sync: false, minLength: 4_096, periodicFlush: 200 }));
   await fs.mkdir(environment.MEDIA_DIRECTORY, { recursive: true });
   await migrateDatabase(environment.DATABASE_URL, logger);
 

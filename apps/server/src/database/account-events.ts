@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
 import { Client } from 'pg';
 import type { Logger } from 'pino';
 import { CONNECTION_TIMEOUT_MS } from './connection';
+import { executeSql } from './execute-sql';
 import type { Database } from './schema';
 
 const CHANNEL = 'account_events';
@@ -14,7 +14,7 @@ export type AccountEvent =
 
 /** Inside a transaction, PostgreSQL delivers `event` to every server process at commit. */
 export async function publishAccountEvent(database: Database, event: AccountEvent): Promise<void> {
-  await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(event)})`.execute(database);
+  await executeSql(database, 'select pg_notify($1, $2)', [CHANNEL, JSON.stringify(event)]);
 }
 
 type SubscriptionOptions = {

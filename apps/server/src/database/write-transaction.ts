@@ -1,7 +1,15 @@
 import { createNotFoundError, type Instant, type OverwrittenEdit, type WriteResponse } from '@tutor/domain';
 import type { Clock } from '../adapters/clock';
 import { publishAccountEvent } from './account-events';
+import { executeSql } from './execute-sql';
 import type { AccountScope, Database } from './schema';
+
+const LOCK_SQL = `
+  update professionals set sync_version = sync_version + 1 where id = $1
+  returning sync_version as version, timezone as time_zone`;
+const SELECT_KEY_SQL = 'select response from idempotency_keys where professional_id = $1 and key = $2';
+const INSERT_KEY_SQL =
+  'insert into idempotency_keys (professional_id, key, response, created_at) values ($1, $2, $3, $4)';
 
 /** Who writes. Jobs and the back office set only `professionalId`. */
 export type WriteOrigin = {
@@ -53,10 +61,7 @@ export async function runWriteTransaction(
       const { version, overwrittenEdits, now } = transaction;
       const response = overwrittenEdits.length > 0 ? { version, overwrittenEdits } : { version };
       if (idempotencyKey) {
-        await database
-          .insertInto('idempotencyKeys')
-          .values({ professionalId, key: idempotencyKey, response, createdAt: now })
-          .execute();
+        await executeSql(database, INSERT_KEY_SQL, [professionalId, idempotencyKey, response, now]);
       }
       await publishAccountEvent(database, { type: 'version_changed', professionalId, version });
       return response;
@@ -69,23 +74,15 @@ export async function runWriteTransaction(
 
 async function lockProfessional({ database, clock }: WriteServices, origin: WriteOrigin): Promise<WriteTransaction> {
   const { professionalId, clientId = null, baseVersion = null } = origin;
-  const { version, timeZone } = await database
-    .updateTable('professionals')
-    .set((expression) => ({ syncVersion: expression('syncVersion', '+', 1) }))
-    .where('id', '=', professionalId)
-    .returning(['syncVersion as version', 'timezone as timeZone'])
-    .executeTakeFirstOrThrow(() => createNotFoundError('professionals', professionalId));
+  const [row] = await executeSql<{ version: number; timeZone: string }>(database, LOCK_SQL, [professionalId]);
+  if (!row) throw createNotFoundError('professionals', professionalId);
+  const { version, timeZone } = row;
   const now = clock.getNow();
   const editedAt = origin.editedAt && origin.editedAt < now ? origin.editedAt : now;
   return { database, professionalId, version, timeZone, now, editedAt, clientId, baseVersion, overwrittenEdits: [] };
 }
 
 async function assertNotCommitted({ database, professionalId }: AccountScope, key: string): Promise<void> {
-  const committed = await database
-    .selectFrom('idempotencyKeys')
-    .select('response')
-    .where('professionalId', '=', professionalId)
-    .where('key', '=', key)
-    .executeTakeFirst();
+  const [committed] = await executeSql<{ response: WriteResponse }>(database, SELECT_KEY_SQL, [professionalId, key]);
   if (committed) throw new AlreadyCommittedError(committed.response);
 }

@@ -1,5 +1,5 @@
 import type { AccountStatus, Professional } from '@tutor/domain';
-import { CompiledQuery } from 'kysely';
+import { executeSql } from '../database/execute-sql';
 import type { Database } from '../database/schema';
 import { ApiError } from './api-error';
 import type { TokenClaims } from './tokens';
@@ -11,7 +11,6 @@ export const APPROVED_ONLY: readonly AccountStatus[] = ['approved'];
 
 type AccountRow = Professional & Pick<Account, 'syncVersion' | 'syncEpoch'>;
 
-// Every request runs this query, so it is text and is not built each time.
 const ACCOUNT_SQL = `
   select professionals.id, email, name, photo_key, bio, disciplines, session_types, timezone, status, status_reason,
     deletion_requested_at, professionals.created_at, sync_version, sync_epoch
@@ -26,8 +25,7 @@ export async function authorizeAccount(
   claims: TokenClaims,
   allowedStatuses: readonly AccountStatus[],
 ): Promise<Account> {
-  const query = CompiledQuery.raw(ACCOUNT_SQL, [claims.refreshTokenId, claims.userId]);
-  const [row] = (await database.executeQuery<AccountRow>(query)).rows;
+  const [row] = await executeSql<AccountRow>(database, ACCOUNT_SQL, [claims.refreshTokenId, claims.userId]);
   if (!row) throw new ApiError(401, 'unauthenticated', 'The token was revoked');
 
   const { syncVersion, syncEpoch, ...professional } = row;

@@ -33,10 +33,17 @@ function createRouter(services: Services, routes: readonly Route[]): Router {
       ctx.state.routePath = route.path;
       ctx.status = route.status ?? 200;
       const body = await route.handleRequest(ctx, services);
-      if (body !== undefined) ctx.body = body;
+      if (typeof body === 'string') ctx.body = body;
+      else if (body !== undefined) setJsonBody(ctx, body);
     });
   }
   return router;
+}
+
+/** Koa and koa-compress would each serialise an object again. */
+function setJsonBody(ctx: Koa.Context, body: unknown): void {
+  ctx.set('Content-Type', 'application/json; charset=utf-8');
+  ctx.body = JSON.stringify(body);
 }
 
 function createSecurityHeadersMiddleware(): Middleware {
