@@ -14,7 +14,7 @@ import { createLogger } from './logger';
 async function main(): Promise<void> {
   dotenv.config({ quiet: true });
   const environment = parseEnvironment(process.env);
-  // Buffering saves one system call per request. pino flushes the rest when the process exits.
+  // Buffering saves one system call per request.
   const logger = createLogger('info', pino.destination({ sync: false, minLength: 4_096, periodicFlush: 200 }));
   await fs.mkdir(environment.MEDIA_DIRECTORY, { recursive: true });
   await migrateDatabase(environment.DATABASE_URL, logger);
@@ -37,6 +37,8 @@ async function main(): Promise<void> {
   await shutdownSignal;
   await server.close();
   logger.info('Server stopped');
+  // pino's own flush at exit retries forever when the reader of standard output has gone.
+  await new Promise((resolve) => logger.flush(resolve));
 }
 
 main().catch((error: unknown) => {

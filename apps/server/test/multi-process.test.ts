@@ -131,3 +131,10 @@ test('SIGTERM lets a running request finish and exits with code 0', async () => 
 
   expect([(await response).status, await exitCode]).toEqual([201, 0]);
 });
+
+test('SIGTERM ends a process whose log reader has gone', async () => {
+  const { closeOutput, stopProcess } = cluster.processes[0];
+  closeOutput();
+
+  expect(await stopProcess('SIGTERM')).toBe(0);
+});

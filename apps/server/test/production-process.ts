@@ -41,6 +41,7 @@ export async function startProductionProcess({ config, serviceUrl, variables }: 
   return {
     url,
     processId: child.pid,
+    closeOutput: () => child.stdout.destroy(),
     stopProcess(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       return exitCode;
