@@ -3,6 +3,7 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { GroupedRow } from './card';
 import { FLOATING_BUTTON_CLEARANCE } from './floating-button';
+import { ListCell } from './list-cell';
 import { SectionTitle } from './section';
 import { SPACING, useAppTheme } from './theme';
 
@@ -61,6 +62,7 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
       drawDistance={DRAW_DISTANCE}
       keyExtractor={getKey}
       renderItem={renderCell}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={props.header}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={props.footer}
