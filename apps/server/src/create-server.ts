@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DEFAULT_MAX_REQUESTS_PER_MINUTE, type ServerConfig } from './config';
 import { connectDatabase } from './database/connection';
 import { EXPORT_POOL_SIZE } from './features/data-export/snapshot';
@@ -64,7 +65,7 @@ export async function createServer(config: ServerConfig, adapters: ServerAdapter
       await Promise.all([once(httpServer.close(), 'close'), stopSocketServer(), stopJobRunner?.()]);
       clearTimeout(shutdownTimer);
       clearInterval(idleTimer);
-      await Promise.all(runningHandlers);
+      await Promise.race([Promise.all(runningHandlers), sleep(SHUTDOWN_TIMEOUT_MS, undefined, { ref: false })]);
       await Promise.all([services.pool.end(), services.exportConnection.pool.end(), services.uploadLocker.close()]);
     },
   };

@@ -1,3 +1,4 @@
+import { finished } from 'node:stream/promises';
 import { FileStore } from '@tus/file-store';
 import { MemoryKvStore, Server, Upload } from '@tus/server';
 import type { Video } from '@tutor/domain';
@@ -33,7 +34,8 @@ export async function handleTusRequest(ctx: Context, services: Services, referen
     },
   });
   ctx.req.setTimeout(SOCKET_IDLE_TIMEOUT_MS);
-  await tusServer.handle(ctx.req, ctx.res);
+  // `handle` can stay pending after the client disconnects.
+  await Promise.race([tusServer.handle(ctx.req, ctx.res), Promise.allSettled([finished(ctx.res)])]);
   ctx.respond = false;
 }
 
