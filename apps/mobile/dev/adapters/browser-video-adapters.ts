@@ -25,6 +25,7 @@ const videoPicker: VideoPicker = {
     const uri = URL.createObjectURL(file);
     return { uri, sizeBytes: file.size, durationS: await browserVideoDecoder.readDurationS(uri).catch(() => 0) };
   },
+  discardClip: ({ uri }) => URL.revokeObjectURL(uri),
 };
 
 function createImageCache(files: VideoFiles): ImageCache {

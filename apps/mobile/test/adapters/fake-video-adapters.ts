@@ -31,6 +31,7 @@ class FakeCamera {
       videoFiles.bytesByName.set(fileName, readFixture(LANDSCAPE_CLIP));
       return new Promise((resolve) => {
         this.endRecording = resolve;
+        if (stopSignal.aborted) resolve('stopped');
         stopSignal.addEventListener('abort', () => resolve('stopped'));
       });
     });
@@ -68,7 +69,7 @@ export function createFakeVideoAdapters() {
       extractFrame: jest.fn().mockResolvedValue(`${TEMPORARY_URI_PREFIX}${LANDSCAPE_THUMBNAIL}`),
     },
     videoFiles,
-    videoPicker: { pickVideo: jest.fn(async () => buildPickedVideo()) },
+    videoPicker: { pickVideo: jest.fn(async () => buildPickedVideo()), discardClip: jest.fn() },
     CameraView: FakeCameraView,
   };
 }

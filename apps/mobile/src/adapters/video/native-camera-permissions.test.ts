@@ -3,7 +3,7 @@ import { nativeCameraPermissions } from './native-camera-permissions';
 
 jest.mock('react-native-vision-camera', () => ({ VisionCamera: {} }));
 
-function setPromptAnswers(cameraPermissionStatus, microphonePermissionStatus) {
+function mockPermissionStatuses(cameraPermissionStatus, microphonePermissionStatus) {
   Object.assign(VisionCamera, {
     cameraPermissionStatus,
     microphonePermissionStatus,
@@ -17,13 +17,13 @@ test.each([
   ['authorized', 'denied', { hasCamera: true, hasMicrophone: false }],
   ['restricted', 'not-determined', { hasCamera: false, hasMicrophone: false }],
 ])('a camera that is %s and a microphone that is %s give %j', async (cameraStatus, microphoneStatus, expected) => {
-  setPromptAnswers(cameraStatus, microphoneStatus);
+  mockPermissionStatuses(cameraStatus, microphoneStatus);
 
   expect(await nativeCameraPermissions.requestAccess()).toEqual(expected);
 });
 
 test('does not ask for the microphone when the camera is denied', async () => {
-  setPromptAnswers('denied', 'not-determined');
+  mockPermissionStatuses('denied', 'not-determined');
 
   await nativeCameraPermissions.requestAccess();
 
@@ -31,7 +31,7 @@ test('does not ask for the microphone when the camera is denied', async () => {
 });
 
 test('asks for the microphone once the camera is granted', async () => {
-  setPromptAnswers('not-determined', 'not-determined');
+  mockPermissionStatuses('not-determined', 'not-determined');
   VisionCamera.requestCameraPermission.mockResolvedValue(true);
 
   await nativeCameraPermissions.requestAccess();
@@ -40,7 +40,7 @@ test('asks for the microphone once the camera is granted', async () => {
 });
 
 test('does not ask for permissions that are already granted', async () => {
-  setPromptAnswers('authorized', 'authorized');
+  mockPermissionStatuses('authorized', 'authorized');
 
   await nativeCameraPermissions.requestAccess();
 

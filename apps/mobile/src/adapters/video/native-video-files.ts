@@ -12,6 +12,10 @@ export function getFilePath(fileName: string): string {
   return decodeURIComponent(getFile(fileName).uri.replace(/^file:\/\//, ''));
 }
 
+export function deleteFileIfExists(file: File): void {
+  if (file.exists) file.delete();
+}
+
 export const nativeVideoFiles: VideoFiles = {
   getFileUri: (fileName) => Promise.resolve(getFile(fileName).uri),
   getFileSizeBytes(fileName) {
@@ -33,8 +37,7 @@ export const nativeVideoFiles: VideoFiles = {
     await new File(sourceUri).move(getFile(fileName), { overwrite: true });
   },
   deleteFile(fileName) {
-    const file = getFile(fileName);
-    if (file.exists) file.delete();
+    deleteFileIfExists(getFile(fileName));
     return Promise.resolve();
   },
 };

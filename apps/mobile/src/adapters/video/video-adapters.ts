@@ -29,8 +29,11 @@ export type ImageCache = {
 
 export type VideoClip = VideoMeasurements & { uri: string };
 
-/** The picked clip is a temporary copy of the gallery's file. */
-export type VideoPicker = { pickVideo(): Promise<VideoClip | 'cancelled' | 'denied'> };
+export type VideoPicker = {
+  /** The clip is a temporary copy of the gallery's file. The caller must import it or discard it. */
+  pickVideo(): Promise<VideoClip | 'cancelled' | 'denied'>;
+  discardClip(clip: VideoClip): void;
+};
 
 export type CameraAccess = { hasCamera: boolean; hasMicrophone: boolean };
 

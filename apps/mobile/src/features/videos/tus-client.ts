@@ -1,12 +1,11 @@
 import type { Adapters } from '../../adapters/adapters';
 import type { Network } from '../../adapters/core/core-adapters';
 import { NetworkError } from '../../api/errors';
+import { TRANSIENT_STATUSES } from './upload-errors';
 
 const CHUNK_SIZE_BYTES = 2_000_000;
 /** The server keeps the part of a chunk that arrived before a timeout, so a slow connection still progresses. */
 const REQUEST_TIMEOUT_MS = 120_000;
-/** The upload is locked, the account is rate limited or the server is unavailable. */
-const TRANSIENT_STATUSES = [423, 429, 502, 503, 504];
 
 type FileUpload = {
   url: string;

@@ -12,10 +12,12 @@ export function UnsavedRecordingBanners({ studentId }: { studentId?: string }): 
   const replica = useReplica();
   const display = useDisplay();
   const isReplicaComplete = useIsReplicaComplete();
-  const { videos } = useStore(useVideoServices().localVideos.store);
+  const { localVideos, uploadManager } = useVideoServices();
+  const { videos } = useStore(localVideos.store);
+  const retainCounts = useStore(uploadManager.retainCountStore);
 
   return videos
-    .filter((video) => isReplicaComplete && !replica.findRow('videos', video.id))
+    .filter((video) => isReplicaComplete && !replica.findRow('videos', video.id) && !retainCounts[video.id])
     .filter((video) => studentId === undefined || video.studentId === studentId)
     .map(({ id, recordedAt }) => (
       <Banner

@@ -9,7 +9,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
 import Upload from 'lucide-react-native/icons/upload';
 import VideoIcon from 'lucide-react-native/icons/video';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useAdapters } from '../../adapters/adapters-context';
 import type { VideoClip } from '../../adapters/video/video-adapters';
 import { ActionSheet, Button, PermissionDeniedState, Sheet, Text, useOverlays } from '../../ui';
@@ -22,8 +22,8 @@ export const OFFLINE_UPLOAD_MESSAGE = 'Uploads need a connection. You can still 
 
 type Step =
   | { name: 'idle' | 'source' | 'busy' | 'denied' }
-  | { name: 'refused'; problem: VideoFileProblem }
-  | { name: 'student'; clip: VideoClip };
+  | { name: 'refused'; clip: VideoClip; problem: VideoFileProblem }
+  | { name: 'student' | 'dismissed'; clip: VideoClip };
 
 type UploadButtonProps = { studentId?: string; grow?: boolean };
 
@@ -35,6 +35,11 @@ export function UploadButton({ studentId, grow }: UploadButtonProps): ReactEleme
   const saveVideo = useSaveVideo();
   const [step, setStep] = useState<Step>({ name: 'idle' });
   const resetStep = (): void => setStep({ name: 'idle' });
+
+  // Choosing a student also closes the picker, but `busy` then replaces `dismissed` before the next render.
+  useEffect(() => {
+    if (step.name === 'refused' || step.name === 'dismissed') runAction(() => videoPicker.discardClip(step.clip));
+  }, [runAction, step, videoPicker]);
 
   function saveClip(clip: VideoClip, selectedStudentId: string): void {
     const video = { id: device.generateId(), studentId: selectedStudentId, recordedAt: clock.getNow(), clip };
@@ -48,7 +53,7 @@ export function UploadButton({ studentId, grow }: UploadButtonProps): ReactEleme
     if (result === 'cancelled') return;
     if (result === 'denied') return setStep({ name: 'denied' });
     const problem = findVideoFileProblem(result);
-    if (problem) setStep({ name: 'refused', problem });
+    if (problem) setStep({ name: 'refused', clip: result, problem });
     else if (studentId) saveClip(result, studentId);
     else setStep({ name: 'student', clip: result });
   }
@@ -78,7 +83,10 @@ export function UploadButton({ studentId, grow }: UploadButtonProps): ReactEleme
       />
       {step.name === 'source' && <ActionSheet title="Upload a video" actions={sources} onClose={resetStep} />}
       {step.name === 'student' && (
-        <StudentPickerSheet onSelect={(selectedId) => saveClip(step.clip, selectedId)} onClose={resetStep} />
+        <StudentPickerSheet
+          onSelect={(selectedId) => saveClip(step.clip, selectedId)}
+          onClose={() => setStep({ name: 'dismissed', clip: step.clip })}
+        />
       )}
       {step.name === 'refused' && (
         <Sheet title="Can't upload this video" onClose={resetStep}>

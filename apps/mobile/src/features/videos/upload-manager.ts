@@ -1,19 +1,24 @@
 import type { Video } from '@tutor/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { hasErrorCode, NetworkError } from '../../api/errors';
 import type { SyncEngine } from '../../sync/sync-engine';
 import { createSyncScheduler } from '../../sync/sync-scheduler';
 import { cacheLocalThumbnail } from './local-thumbnails';
 import type { LocalVideo, LocalVideos } from './local-videos';
+import { isTransientError } from './upload-errors';
 import { uploadVideo, type UploadServices } from './upload-video';
 
-/** Counts attempts without progress. A lost connection is not counted and is retried without limit. */
+/** Counts attempts without progress. A transient error is not counted and is retried without limit. */
 const MAX_FAILURE_COUNT = 3;
 
 export type UploadManager = {
   /** The bytes that the server has, by video id. */
   progressStore: StoreApi<Record<string, number>>;
-  /** Keeps the video's file on the phone, for a player that has it open, until the returned function is called. */
+  /** The number of unreleased `retainFile` calls, by video id. */
+  retainCountStore: StoreApi<Record<string, number>>;
+  /**
+   * Marks the video's file as in use until the returned function is called. Meanwhile it is neither deleted after its
+   * upload nor listed as an unsaved recording.
+   */
   retainFile(videoId: string): () => void;
   /** Returns the function that stops the uploads. */
   startUploads(): () => void;
@@ -71,7 +76,7 @@ export function createUploadManager(options: UploadManagerOptions): UploadManage
       if (findVideo(videoId)?.uploadStatus !== 'ready') await failUpload(videoId);
     } catch (error) {
       if (signal.aborted) return;
-      if (error instanceof NetworkError || hasErrorCode(error, 'unavailable')) throw error;
+      if (isTransientError(error)) throw error;
       const failureCount = (failureCountsById.get(videoId) ?? 0) + 1;
       failureCountsById.set(videoId, failureCount);
       if (failureCount < MAX_FAILURE_COUNT) throw error;
@@ -104,7 +109,7 @@ export function createUploadManager(options: UploadManagerOptions): UploadManage
     function handleChange(): void {
       const idsToUpload = listIdsToUpload();
       if (activeUpload && !idsToUpload.includes(activeUpload.videoId)) activeUpload.abortController.abort();
-      // An unrelated change must not cut a backoff short.
+      // An unrelated change must not end a backoff early.
       const workKey = JSON.stringify([idsToUpload, listIdsToDelete()]);
       if (workKey !== previousWorkKey) scheduler.requestSync();
       previousWorkKey = workKey;
@@ -127,5 +132,5 @@ export function createUploadManager(options: UploadManagerOptions): UploadManage
     return () => retainCountStore.setState((counts) => ({ [videoId]: (counts[videoId] ?? 1) - 1 }));
   }
 
-  return { progressStore, retainFile, startUploads };
+  return { progressStore, retainCountStore, retainFile, startUploads };
 }

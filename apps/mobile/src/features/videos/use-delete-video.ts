@@ -5,12 +5,17 @@ import { useEnqueueMutation, useReplica } from '../../workspace';
 import { deleteVideoMutation } from './mutations';
 import { useVideoServices } from './video-services';
 
-/** The returned function asks first. `onConfirm` runs before the video leaves the replica. */
+/** The returned function requests a confirmation. `onConfirm` runs before the video leaves the replica. */
 export function useDeleteVideo(): (video: Video, onConfirm?: () => void) => Promise<void> {
   const replica = useReplica();
   const enqueueMutation = useEnqueueMutation();
-  const { localVideos } = useVideoServices();
+  const { localVideos, uploadManager } = useVideoServices();
   const { requestConfirmation, showSnackbar } = useOverlays();
+
+  async function deleteRowAndFiles(id: string): Promise<void> {
+    await enqueueMutation(deleteVideoMutation, { id });
+    await localVideos.deleteVideo(id);
+  }
 
   return async ({ id }, onConfirm) => {
     const isConfirmed = await requestConfirmation({
@@ -21,8 +26,8 @@ export function useDeleteVideo(): (video: Video, onConfirm?: () => void) => Prom
     });
     if (!isConfirmed) return;
     onConfirm?.();
-    await enqueueMutation(deleteVideoMutation, { id });
-    await localVideos.deleteVideo(id);
+    const releaseFile = uploadManager.retainFile(id);
+    await deleteRowAndFiles(id).finally(releaseFile);
     showSnackbar({ message: 'Video deleted' });
   };
 }

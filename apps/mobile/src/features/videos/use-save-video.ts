@@ -17,11 +17,11 @@ export function useSaveVideo(): (video: NewVideo) => Promise<void> {
   const adapters = useAdapters();
   const professionalId = useAccount().professional.id;
   const enqueueMutation = useEnqueueMutation();
-  const { localVideos } = useVideoServices();
+  const { localVideos, uploadManager } = useVideoServices();
   const { showSnackbar } = useOverlays();
   const { videoFiles } = adapters;
 
-  return async ({ clip, ...fields }) => {
+  async function storeVideo({ clip, ...fields }: NewVideo): Promise<void> {
     const { id } = fields;
     const { uri, durationS, sizeBytes } = clip;
     const thumbnailUri = await extractThumbnail(adapters, clip);
@@ -31,6 +31,12 @@ export function useSaveVideo(): (video: NewVideo) => Promise<void> {
     if (!isStored) await videoFiles.importFile(uri, getVideoFileName(id));
     if (thumbnailUri) await videoFiles.importFile(thumbnailUri, getThumbnailFileName(id));
     await enqueueMutation(createVideoMutation, { ...fields, durationS, sizeBytes, professionalId });
+  }
+
+  return async (video) => {
+    const { id } = video;
+    const releaseFile = uploadManager.retainFile(id);
+    await storeVideo(video).finally(releaseFile);
     showSnackbar({ message: 'Video saved', action: { label: 'Review', onPress: () => router.push(`/videos/${id}`) } });
   };
 }
