@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createStudent } from '../../server/test/factories';
-import { pressButton } from './user-actions';
+import { pressButton, runUserAction } from './user-actions';
 
 /** Returns a phone whose account has the student Mia Torres. The app is not launched yet. */
 export async function createPhoneWithStudent(app) {
@@ -8,7 +8,16 @@ export async function createPhoneWithStudent(app) {
   return { ...phone, student: await createStudent(phone.client) };
 }
 
-/** Leads from the camera to the preview. */
+/** Launches the app and opens the camera for Mia Torres. `access` overrides the granted permissions. */
+export async function openRecorder(app, access = {}) {
+  const phone = await createPhoneWithStudent(app);
+  Object.assign(phone.adapters.camera.access, access);
+  await phone.launchApp('/videos');
+  await phone.openPath(`/videos/record?studentId=${phone.student.id}`);
+  return phone;
+}
+
+/** Records a clip and waits for its preview. */
 export async function recordClip() {
   await pressButton('Start recording');
   await pressButton('Stop recording');
@@ -36,4 +45,13 @@ export async function uploadFromGallery() {
 /** `status` is the word on the row's chip, such as "Ready". */
 export function findVideoRow(status) {
   return screen.findByRole('button', { name: new RegExp(`^Mia Torres, .*, ${status},`) });
+}
+
+/** Both presses arrive before the next render. */
+export async function pressButtonTwice(name) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await runUserAction(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
 }

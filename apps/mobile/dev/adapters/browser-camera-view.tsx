@@ -24,16 +24,17 @@ export function createBrowserCameraView(videoFiles: VideoFiles): ComponentType<C
     };
   }
 
-  return function BrowserCameraView({ onReady, onError }: CameraViewProps): ReactElement {
+  return function BrowserCameraView({ position, hasAudio, onReady, onError }: CameraViewProps): ReactElement {
     const [clipUri, setClipUri] = useState<string>();
     const startCamera = useEffectEvent((uri: string | null) => {
       if (!uri) return onError();
       setClipUri(uri);
       onReady(createRecorder(uri));
     });
+    // Like the phone's camera, it reports that it is ready after each reconfiguration.
     useEffect(() => {
       void sampleClipLoad.then((uri) => startCamera(uri));
-    }, []);
+    }, [position, hasAudio]);
     return <video aria-hidden autoPlay loop muted src={clipUri} style={VIDEO_STYLE} />;
   };
 }

@@ -2,7 +2,9 @@ import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, createThemedStyles, IconButton, RADII, Row, SPACING, Touchable } from '../../../ui';
+import { Column, createThemedStyles, IconButton, RADII, Row, SnackbarInset, SPACING, Touchable } from '../../../ui';
+
+const SHUTTER_SIZE = 80;
 
 type CameraControlsProps = {
   isReady: boolean;
@@ -32,6 +34,7 @@ export function CameraControls(props: CameraControlsProps): ReactElement {
           <IconButton icon={SwitchCamera} label="Switch camera" fill="surfaceVariant" onPress={onSwitchCamera} />
         )}
       </Column>
+      <SnackbarInset height={insets.bottom + SHUTTER_SIZE + 2 * SPACING.lg} />
     </Row>
   );
 }
@@ -39,8 +42,8 @@ export function CameraControls(props: CameraControlsProps): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   bar: { paddingTop: SPACING.lg },
   shutter: {
-    width: 80,
-    height: 80,
+    width: SHUTTER_SIZE,
+    height: SHUTTER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 4,

@@ -8,13 +8,19 @@ import type { Recording } from './use-recording';
 
 /** `studentId` preselects the student. `recordingId` opens the preview of an unsaved recording. */
 export function RecordVideoScreen(): ReactElement {
-  const { studentId, recordingId } = useLocalSearchParams<{ studentId?: string; recordingId?: string }>();
-  const unsavedRecording = useLocalVideo(recordingId);
+  const params = useLocalSearchParams<{ studentId?: string; recordingId?: string }>();
+  const unsavedRecording = useLocalVideo(params.recordingId);
   const [recording, setRecording] = useState<Recording | undefined>(unsavedRecording);
+  const [studentId, setStudentId] = useState(unsavedRecording?.studentId ?? params.studentId);
   return (
     <DarkThemeScope>
       {recording ? (
-        <RecordingPreviewScreen recording={recording} onRetake={() => setRecording(undefined)} />
+        <RecordingPreviewScreen
+          recording={recording}
+          studentId={studentId}
+          onStudentChange={setStudentId}
+          onRetake={() => setRecording(undefined)}
+        />
       ) : (
         <CameraScreen studentId={studentId} onRecorded={setRecording} />
       )}

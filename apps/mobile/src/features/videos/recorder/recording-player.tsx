@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import type { RecordingEndReason } from '../../../adapters/video/video-adapters';
 import { Banner, createThemedStyles, SPACING, useAppTheme } from '../../../ui';
-import { ClipPreview } from '../../video-review/clip-preview';
+import { ClipPreview } from './clip-preview';
 
 const END_TITLES: Readonly<Record<Exclude<RecordingEndReason, 'stopped'>, string>> = {
   duration_limit: `Recording stopped at ${MAX_VIDEO_DURATION_TEXT}.`,

@@ -2,7 +2,7 @@ import { formatVideoDuration } from '@tutor/domain';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserRound from 'lucide-react-native/icons/user-round';
 import VideoOff from 'lucide-react-native/icons/video-off';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { VideoClip } from '../../../adapters/video/video-adapters';
 import { useDiscardPrompt } from '../../../forms/use-discard-prompt';
 import {
@@ -33,19 +33,26 @@ const DISCARD_RECORDING_CONFIRMATION: ConfirmationRequest = {
   isDestructive: true,
 };
 
-type RecordingPreviewScreenProps = { recording: Recording; onRetake: () => void };
+type RecordingPreviewScreenProps = {
+  recording: Recording;
+  studentId?: string;
+  onStudentChange: (studentId: string) => void;
+  onRetake: () => void;
+};
 
-export function RecordingPreviewScreen({ recording, onRetake }: RecordingPreviewScreenProps): ReactElement {
+export function RecordingPreviewScreen(props: RecordingPreviewScreenProps): ReactElement {
+  const { recording, onStudentChange, onRetake } = props;
   const { id, recordedAt, endReason } = recording;
   const { localVideos } = useVideoServices();
   const { requestConfirmation, runAction } = useOverlays();
   const saveVideo = useSaveVideo();
   const { clip, isUnplayable, reloadClip } = useRecordedClip(id);
-  const [selectedStudentId, setSelectedStudentId] = useState(recording.studentId);
   const [pickerPurpose, setPickerPurpose] = useState<'change' | 'save' | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
-  const student = useReplica().findRow('students', selectedStudentId);
+  // `isSaving` disables the button only at the next render, which a second tap can precede.
+  const isSavingRef = useRef(false);
+  const student = useReplica().findRow('students', props.studentId);
 
   function discardRecording(onDiscarded: () => void): void {
     if (isSaving) return;
@@ -57,9 +64,17 @@ export function RecordingPreviewScreen({ recording, onRetake }: RecordingPreview
   }
 
   async function saveRecording(recordedClip: VideoClip, studentId: string): Promise<void> {
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
     setIsSaving(true);
-    await saveVideo({ id, recordedAt, studentId, clip: recordedClip }).finally(() => setIsSaving(false));
-    setIsSaved(true);
+    try {
+      await saveVideo({ id, recordedAt, studentId, clip: recordedClip });
+      setIsSaved(true);
+    } catch (error) {
+      isSavingRef.current = false;
+      setIsSaving(false);
+      throw error;
+    }
   }
 
   function requestSave(studentId = student?.id): void {
@@ -68,7 +83,7 @@ export function RecordingPreviewScreen({ recording, onRetake }: RecordingPreview
   }
 
   function selectStudent(studentId: string): void {
-    setSelectedStudentId(studentId);
+    onStudentChange(studentId);
     if (pickerPurpose === 'save') requestSave(studentId);
   }
 

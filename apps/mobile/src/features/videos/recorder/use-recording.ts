@@ -1,5 +1,5 @@
 import { LIMITS } from '@tutor/domain';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useAdapters } from '../../../adapters/adapters-context';
 import type { RecordingEndReason, VideoRecorder } from '../../../adapters/video/video-adapters';
 import { getVideoFileName, type LocalVideo } from '../local-videos';
@@ -14,12 +14,13 @@ type RecordingOptions = { studentId: string | null; onRecorded: (recording: Reco
 
 type RecordingControls = { isRecording: boolean; startRecording(recorder: VideoRecorder): void; stopRecording(): void };
 
-/** Records straight into the phone's video directory, so whatever was written outlives an error or a crash. */
+/** Records directly into the phone's video directory, so the written frames persist after an error or a crash. */
 export function useRecording({ studentId, onRecorded, onError }: RecordingOptions): RecordingControls {
   const { clock, device, videoFiles } = useAdapters();
   const { localVideos } = useVideoServices();
-  const [stopController, setStopController] = useState<AbortController | null>(null);
-  useEffect(() => () => stopController?.abort(), [stopController]);
+  const [isRecording, setIsRecording] = useState(false);
+  const stopControllerRef = useRef<AbortController | null>(null);
+  useEffect(() => () => stopControllerRef.current?.abort(), []);
 
   async function recordVideo(recorder: VideoRecorder, stopSignal: AbortSignal): Promise<Recording> {
     const recording = { id: device.generateId(), studentId, recordedAt: clock.getNow() };
@@ -36,15 +37,20 @@ export function useRecording({ studentId, onRecorded, onError }: RecordingOption
     throw new Error(`The recorder wrote no frame to ${fileName}`);
   }
 
+  function resetRecording(): void {
+    stopControllerRef.current = null;
+    setIsRecording(false);
+  }
+
   return {
-    isRecording: stopController !== null,
+    isRecording,
     startRecording(recorder) {
-      const controller = new AbortController();
-      setStopController(controller);
-      recordVideo(recorder, controller.signal)
-        .finally(() => setStopController(null))
-        .then(onRecorded, onError);
+      // A second tap can precede the render in which `isRecording` is true.
+      if (stopControllerRef.current) return;
+      stopControllerRef.current = new AbortController();
+      setIsRecording(true);
+      recordVideo(recorder, stopControllerRef.current.signal).finally(resetRecording).then(onRecorded, onError);
     },
-    stopRecording: () => stopController?.abort(),
+    stopRecording: () => stopControllerRef.current?.abort(),
   };
 }
