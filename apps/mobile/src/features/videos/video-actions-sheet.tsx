@@ -1,9 +1,10 @@
-import type { Video } from '@tutor/domain';
+import type { Message, Video } from '@tutor/domain';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { ListRow, RowGroup, Sheet, useOverlays } from '../../ui';
 import { useEnqueueMutation, useReplica } from '../../workspace';
+import { updateMessageMutation } from '../messages/mutations';
 import { StudentPickerSheet } from '../students/student-picker-sheet';
 import { updateVideoMutation } from './mutations';
 import { useDeleteVideo } from './use-delete-video';
@@ -15,13 +16,18 @@ export function VideoActionsSheet({ video, onClose }: { video: Video; onClose: (
   const { runAction, showSnackbar } = useOverlays();
   const [isPickingStudent, setIsPickingStudent] = useState(false);
 
+  /** A move unlinks the video's messages, so they are linked again. */
+  async function undoMove(messages: readonly Message[]): Promise<void> {
+    await enqueueMutation(updateVideoMutation, { id: video.id, studentId: video.studentId });
+    for (const { id } of messages) await enqueueMutation(updateMessageMutation, { id, videoId: video.id });
+  }
+
   async function moveVideo(studentId: string): Promise<void> {
     if (studentId === video.studentId) return;
+    const linkedMessages = replica.listRowsByField('messages', 'videoId', video.id);
     await enqueueMutation(updateVideoMutation, { id: video.id, studentId });
-    const undoMove = (): Promise<void> =>
-      enqueueMutation(updateVideoMutation, { id: video.id, studentId: video.studentId });
     const message = `Moved to ${replica.getRow('students', studentId).name}`;
-    showSnackbar({ message, action: { label: 'Undo', onPress: undoMove } });
+    showSnackbar({ message, action: { label: 'Undo', onPress: () => undoMove(linkedMessages) } });
   }
 
   function requestDeletion(): void {

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { createStudent, fetchRows } from '../../../../server/test/factories';
 import { createReadyVideo } from '../../../../server/test/fixtures/video-fixtures';
+import { createMessage } from '../../../../server/test/record-factories';
 import { setUpApp } from '../../../test/set-up-app';
 import { fillField, pressButton, pressControl } from '../../../test/user-actions';
 import { createPhoneWithStudent, findVideoRow, uploadFromGallery } from '../../../test/video-actions';
@@ -93,6 +94,22 @@ test('moves a video to another student', async () => {
   await waitFor(async () =>
     expect(await fetchRows(phone.client, 'videos')).toMatchObject([{ studentId: otherStudent.id }]),
   );
+});
+
+test("undoing a move restores the links of the video's messages", async () => {
+  const phone = await app.createPhone();
+  const video = await createReadyVideo(phone.client);
+  const message = await createMessage(phone.client, { studentId: video.studentId, videoId: video.id });
+  await createStudent(phone.client, { name: 'Noah Kim' });
+  await phone.launchApp('/videos');
+  await pressButton('Video options');
+  await pressButton('Move to another student');
+  await pressButton(/Noah Kim/);
+
+  await pressButton('Undo');
+  await waitFor(() => expect(phone.adapters.network.requests).toContain(`PATCH /v1/messages/${message.id}`));
+
+  await waitFor(async () => expect(await fetchRows(phone.client, 'messages')).toMatchObject([{ videoId: video.id }]));
 });
 
 test('deletes a video after confirmation', async () => {
