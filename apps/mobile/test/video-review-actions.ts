@@ -35,13 +35,13 @@ export async function setViewSize(label, layout) {
   await runUserAction(() => fireEvent(view, 'layout', { nativeEvent: { layout } }));
 }
 
-/** Touches the view with `label` at `start` and lifts the finger at `end`. */
-export function dragFinger(label, start, end = start) {
+/** Pans from `start` to `end` on the view with `label`. Without `end` it is a tap. */
+export function firePanGesture(label, start, end = start) {
   return runUserAction(() => fireGestureHandler(getByGestureTestId(label), [start, start, end, end]));
 }
 
 /** Drags a scrubber to `fraction` of its track. */
 export async function scrubToFraction(label, fraction) {
   await setViewSize(label, { width: 316, height: 52 });
-  await dragFinger(label, { x: 8 }, { x: 8 + fraction * 300 });
+  await firePanGesture(label, { x: 8 }, { x: 8 + fraction * 300 });
 }

@@ -51,11 +51,15 @@ export async function scrubToFraction(page, label, fraction) {
   await page.mouse.up();
 }
 
-export async function uploadFromGallery(phone, studentName) {
+export async function chooseFromGallery(phone, fixture = LANDSCAPE_CLIP) {
   await phone.openPath('/videos');
   await phone.pressButton('Upload');
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.pressButton(/^Choose from gallery/);
-  await (await fileChooser).setFiles(getFixturePath(LANDSCAPE_CLIP));
+  await (await fileChooser).setFiles(getFixturePath(fixture));
+}
+
+export async function uploadFromGallery(phone, studentName, fixture) {
+  await chooseFromGallery(phone, fixture);
   await phone.pressButton(studentName);
 }

@@ -50,7 +50,7 @@ export function moveStroke(draft: DrawingDraft, point: Point, frame: Size): Draw
   return setPoint(draft, { shapeIndex, pointIndex: pointIndex + 1 }, point);
 }
 
-/** A freehand stroke that never moved leaves nothing behind. */
+/** A freehand stroke that never moved is removed. */
 export function endStroke(draft: DrawingDraft): DrawingDraft {
   const isEmptyStroke = draft.shapes.some((shape) => shape.type === 'freehand' && !isCompleteShape(shape));
   return isEmptyStroke ? undoStroke(draft) : { ...draft, activePoint: null };

@@ -23,7 +23,7 @@ export function isCompleteShape({ type, points }: Shape): boolean {
   return points.length >= min && points.length <= max;
 }
 
-/** Leaves out incomplete shapes. Returns null when no shape remains. */
+/** Omits incomplete shapes. Returns null when no shape remains. */
 export function createDrawing(shapes: readonly Shape[], aspectRatio: number): Drawing | null {
   const completeShapes = shapes.filter(isCompleteShape);
   return completeShapes.length > 0 ? { aspectRatio, shapes: completeShapes } : null;

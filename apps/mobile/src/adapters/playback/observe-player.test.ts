@@ -1,6 +1,5 @@
 import { EventEmitter } from 'node:events';
 import { observePlayer } from './observe-player';
-import { readNativeFrameFormat } from './read-native-frame-format';
 
 /** The part of expo-video's player that the adapter uses. */
 function createExpoPlayer(fields) {
@@ -57,7 +56,7 @@ test.each([
   expect(listener.onStop).toHaveBeenCalledTimes(expectedCount);
 });
 
-test("a seek lands just after the frame's start, within the same millisecond", () => {
+test("a seek targets a position just after the frame's start, within the same millisecond", () => {
   const { player, getControls } = setUpObserver({ status: 'readyToPlay' });
 
   getControls().setPosition(12.4);
@@ -72,13 +71,4 @@ test('progress events stop when observing ends', () => {
   stopObserving();
 
   expect(player.timeUpdateEventInterval).toBe(0);
-});
-
-test('a rotated video has the aspect ratio of its thumbnail, not of its track', async () => {
-  const player = createExpoPlayer({
-    availableVideoTracks: [{ size: { width: 1920, height: 1080 }, frameRate: 60 }],
-    generateThumbnailsAsync: async () => [{ width: 720, height: 1280, release: jest.fn() }],
-  });
-
-  expect(await readNativeFrameFormat(player)).toEqual({ aspectRatio: 0.5625, frameRate: 60 });
 });

@@ -19,7 +19,7 @@ export type FrameFormat = {
 
 export type PlayerListener = {
   onLoad?(controls: PlayerControls, durationS: number): void;
-  /** Leave it out when the format is known: reading it decodes a frame, which downloads again on Android. */
+  /** Omit it when the format is known: reading it decodes a frame, which downloads again on Android. */
   onFrameFormat?(format: FrameFormat): void;
   onProgress?(positionS: number): void;
   onBufferingChange?(isBuffering: boolean): void;

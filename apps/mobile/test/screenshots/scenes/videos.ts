@@ -1,20 +1,7 @@
 import { getDemoStudentId } from '../../../../server/dev/demo/demo-students';
-import { getFixturePath, LANDSCAPE_CLIP } from '../../../../server/test/fixtures/video-fixtures';
+import { chooseFromGallery, uploadFromGallery } from '../../browser/video-page';
 
 const MIA_ID = getDemoStudentId('Mia Torres');
-
-async function chooseFromGallery(phone, fixture) {
-  await phone.openPath('/videos');
-  await phone.pressButton('Upload');
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton(/^Choose from gallery/);
-  await (await fileChooser).setFiles(getFixturePath(fixture));
-}
-
-async function uploadForPriya(phone, fixture = LANDSCAPE_CLIP) {
-  await chooseFromGallery(phone, fixture);
-  await phone.pressButton(/Priya Nair/);
-}
 
 /** Lets the first 200,000 bytes through and leaves the next request unanswered. */
 function stallUpload({ page }) {
@@ -58,12 +45,12 @@ export const scenes = [
       await phone.pressButton('Upload');
     },
   },
-  { name: 'upload-student', prepare: (phone) => chooseFromGallery(phone, LANDSCAPE_CLIP) },
+  { name: 'upload-student', prepare: (phone) => chooseFromGallery(phone) },
   {
     name: 'upload-in-progress',
     async prepare(phone) {
       await stallUpload(phone);
-      await uploadForPriya(phone);
+      await uploadFromGallery(phone, /Priya Nair/);
       await phone.page.getByText(/^\d\d% of/).waitFor();
     },
   },
@@ -71,21 +58,21 @@ export const scenes = [
     name: 'upload-cancelled',
     async prepare(phone) {
       await stallUpload(phone);
-      await uploadForPriya(phone);
+      await uploadFromGallery(phone, /Priya Nair/);
       await phone.pressButton('Cancel upload');
     },
   },
   {
     name: 'upload-ready',
     async prepare(phone) {
-      await uploadForPriya(phone);
+      await uploadFromGallery(phone, /Priya Nair/);
       await phone.page.getByRole('button', { name: /Priya Nair.*Ready/ }).waitFor();
     },
   },
   {
     name: 'upload-failed',
     async prepare(phone) {
-      await uploadForPriya(phone, 'audio-only.mp4');
+      await uploadFromGallery(phone, /Priya Nair/, 'audio-only.mp4');
       await phone.page.getByRole('button', { name: 'Retry upload' }).waitFor();
     },
   },

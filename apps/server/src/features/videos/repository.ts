@@ -12,7 +12,7 @@ export function getVideo(database: Database, { professionalId, videoId }: VideoR
   return getRow({ database, professionalId }, 'videos', videoId);
 }
 
-/** Unknown ids are left out. */
+/** Unknown ids are omitted. */
 export function listVideosByIds(scope: AccountScope, ids: readonly string[]): Promise<Video[]> {
   return selectRows(scope, 'videos', sql`id = any(${ids})`);
 }

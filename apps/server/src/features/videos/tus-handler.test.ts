@@ -28,7 +28,7 @@ async function openUpload(serverUrl = server.url) {
   return { client, video, url, filePath: getStoredVideoPath(server, client, video) };
 }
 
-test('an upload that is cut off resumes byte-identical after a server restart, with a new URL', async () => {
+test('an interrupted upload resumes byte-identical after a server restart, with a new URL', async () => {
   const firstServer = await createServer(server.config, server.adapters);
   const { client, video, url, filePath } = await openUpload(firstServer.url);
   const request = startPartialUpload(url, CLIP_BYTES, 100_000);
@@ -46,7 +46,7 @@ test('an upload that is cut off resumes byte-identical after a server restart, w
   expect(await fetchRows(resumingClient, 'videos')).toMatchObject([{ uploadStatus: 'ready' }]);
 });
 
-test('a new request takes the upload over from a stalled one', async () => {
+test('a new request preempts the lock of a stalled request', async () => {
   const { url, filePath } = await openUpload();
   const stalledRequest = startPartialUpload(url, CLIP_BYTES, 100_000);
   await waitUntil(() => fs.statSync(filePath).size === 100_000);

@@ -1,24 +1,22 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import { createUploadLocker } from './upload-locker';
 
 const server = setUpTestServer();
 
-test('the lockers of two processes hold one key in turn', async () => {
+test('the locker of another process acquires a key only after its release', async () => {
   const otherLocker = createUploadLocker(server.config.databaseUrl, server.logger);
+  const lock = server.services.uploadLocker.newLock('video');
+  await lock.lock(new AbortController().signal, () => undefined);
   const events = [];
-  async function recordTask() {
-    events.push('start');
-    await sleep(200);
-    events.push('end');
-  }
+  const otherTask = otherLocker.runWithLock('video', async () => events.push('acquired'));
+  // A locker's queries share one connection, so this resolves after its first attempt to lock `video`.
+  await otherLocker.runWithLock('other-video', async () => undefined);
 
-  await Promise.all([
-    server.services.uploadLocker.runWithLock('video', recordTask),
-    otherLocker.runWithLock('video', recordTask),
-  ]).finally(otherLocker.close);
+  events.push('released');
+  await lock.unlock();
+  await otherTask.finally(otherLocker.close);
 
-  expect(events).toEqual(['start', 'end', 'start', 'end']);
+  expect(events).toEqual(['released', 'acquired']);
 });
 
 test('a task that rejects releases its lock', async () => {

@@ -3,7 +3,7 @@ import { fetchRows } from '../../../../../server/test/factories';
 import { createAnnotation, RIGHT_ANGLE_DRAWING } from '../../../../../server/test/video-review-factories';
 import { setUpApp } from '../../../../test/set-up-app';
 import { pressButton, pressControl } from '../../../../test/user-actions';
-import { createPhoneWithVideo, dragFinger, openReview, setViewSize } from '../../../../test/video-review-actions';
+import { createPhoneWithVideo, firePanGesture, openReview, setViewSize } from '../../../../test/video-review-actions';
 
 const app = setUpApp();
 
@@ -16,8 +16,8 @@ async function drawRightAngle() {
   await pressButton('Draw on this frame');
   await pressControl('tab', 'Angle');
   await setViewSize('Drawing area', CANVAS_SIZE);
-  await dragFinger('Drawing area', { x: 160, y: 146 }, { x: 160, y: 200 });
-  await dragFinger('Drawing area', { x: 240, y: 200 });
+  await firePanGesture('Drawing area', { x: 160, y: 146 }, { x: 160, y: 200 });
+  await firePanGesture('Drawing area', { x: 240, y: 200 });
   await screen.findByText('90°');
   return phone;
 }
@@ -42,7 +42,7 @@ test('an angle is saved relative to the video frame, without any text', async ()
   );
 });
 
-test('Undo takes back the last point', async () => {
+test('Undo removes the last point', async () => {
   await drawRightAngle();
 
   await pressButton('Undo');

@@ -100,7 +100,7 @@ test('a renewed source that never loads is not renewed again, however late it fa
   expect(getState().sourceStatus).toBe('failed');
 });
 
-test('a renewed source is renewed again when it expires in turn', () => {
+test('a renewed source is renewed again when it also expires', () => {
   const { clock, playback, player, getState } = setUpPlayback();
   const renewedPlayer = replaceFailedPlayer(playback, player);
   clock.setNow('2027-01-12T08:15:00.000Z');

@@ -59,7 +59,7 @@ test('pausing restores the exact alignment', () => {
   expect(players).toMatchObject([{ positionS: 12.12 }, { positionS: 4.12 }]);
 });
 
-test('a clip that ran ahead while the other was buffering goes back to it', () => {
+test('a clip that drifted while the other was buffering is realigned', () => {
   const { playback, players } = setUpComparison();
   playback.startPlayback();
   players[1].listener.onBufferingChange(true);
