@@ -4,17 +4,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, CardList, EmptyState, SPACING } from '../../ui';
-import { useDisplay, usePullToRefresh, useReplica } from '../../workspace';
+import { Button, EmptyState, SPACING } from '../../ui';
+import { useDisplay, useReplica } from '../../workspace';
 import { PaymentSheet } from '../payments/payment-sheet';
 import { getPackageAmountDue } from '../payments/selectors';
+import type { ProfileTab } from '../students/profile-list';
 import { CompactPackageCard, PackageCard } from './package-cards';
 import { listStudentPackages } from './selectors';
 
-export function StudentPackagesTab({ student, header }: { student: Student; header: ReactElement }): ReactElement {
+/** The active, unpaid and newest packages come first, as full cards. */
+export function useStudentPackagesTab(student: Student): ProfileTab<SessionPackage> {
   const replica = useReplica();
   const { today } = useDisplay();
-  const pullToRefresh = usePullToRefresh();
   const [paymentPackageId, setPaymentPackageId] = useState<string | null>(null);
   const sessionPackages = listStudentPackages(replica, student.id);
   const expandedPackages = new Set([
@@ -31,35 +32,28 @@ export function StudentPackagesTab({ student, header }: { student: Student; head
     );
   }
 
-  return (
-    <>
-      <CardList
-        {...pullToRefresh}
-        appearance="cards"
-        header={header}
-        items={Array.from(new Set([...expandedPackages, ...sessionPackages]))}
-        getKey={(sessionPackage) => sessionPackage.id}
-        renderItem={renderPackage}
-        footer={
-          sessionPackages.length > 0 ? (
-            <View style={styles.footer}>
-              <Button compact variant="text" icon={Plus} label="New package" onPress={openNewPackage} />
-            </View>
-          ) : undefined
-        }
-        emptyState={
-          <EmptyState
-            icon={Ticket}
-            title="No packages yet"
-            message="Sell a block of sessions to track credits and payments."
-          >
-            <Button compact label="New package" onPress={openNewPackage} />
-          </EmptyState>
-        }
-      />
-      {paymentPackageId && <PaymentSheet packageId={paymentPackageId} onClose={() => setPaymentPackageId(null)} />}
-    </>
-  );
+  return {
+    appearance: 'cards',
+    items: Array.from(new Set([...expandedPackages, ...sessionPackages])),
+    getKey: (sessionPackage) => sessionPackage.id,
+    renderItem: renderPackage,
+    footer:
+      sessionPackages.length > 0 ? (
+        <View style={styles.footer}>
+          <Button compact variant="text" icon={Plus} label="New package" onPress={openNewPackage} />
+        </View>
+      ) : undefined,
+    emptyState: (
+      <EmptyState
+        icon={Ticket}
+        title="No packages yet"
+        message="Sell a block of sessions to track credits and payments."
+      >
+        <Button compact label="New package" onPress={openNewPackage} />
+      </EmptyState>
+    ),
+    sheet: paymentPackageId && <PaymentSheet packageId={paymentPackageId} onClose={() => setPaymentPackageId(null)} />,
+  };
 }
 
 const styles = StyleSheet.create({ footer: { paddingTop: SPACING.sm } });

@@ -3,17 +3,17 @@ import { router } from 'expo-router';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Button, CardList, ChoiceChip, Column, EmptyState, Row, Skeleton } from '../../ui';
-import { useIsReplicaComplete, usePullToRefresh, useReplica } from '../../workspace';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Button, ChoiceChip, EmptyState, Row, Skeleton } from '../../ui';
+import { useIsReplicaComplete, useReplica } from '../../workspace';
+import type { ProfileTab } from '../students/profile-list';
 import { MessageActionsSheet } from './message-actions-sheet';
 import { MessageCard } from './message-card';
 import { MESSAGE_KIND_DISPLAY } from './message-kinds';
 import { listStudentMessages } from './selectors';
 
-export function StudentThreadTab({ student, header }: { student: Student; header: ReactNode }): ReactElement {
+export function useStudentThreadTab(student: Student): ProfileTab<Message> {
   const replica = useReplica();
-  const pullToRefresh = usePullToRefresh();
   const [kindFilter, setKindFilter] = useState<MessageKind | null>(null);
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
   const messages = useMemo(() => listStudentMessages(replica, student.id), [replica, student.id]);
@@ -24,26 +24,22 @@ export function StudentThreadTab({ student, header }: { student: Student; header
     router.push(`/messages/new?studentId=${student.id}`);
   }
 
-  return (
-    <>
-      <CardList
-        {...pullToRefresh}
-        appearance="cards"
-        items={kindFilter ? messages.filter(({ kind }) => kind === kindFilter) : messages}
-        getKey={(message) => message.id}
-        renderItem={(message) => <MessageCard message={message} onOpenActions={setSelectedMessage} />}
-        header={
-          <Column gap="md">
-            {header}
-            <Button compact variant="tonal" icon={MessageSquarePlus} label="Add to thread" onPress={openEditor} />
-            {messages.length > 0 && <KindFilter selectedKind={kindFilter} onChange={setKindFilter} />}
-          </Column>
-        }
-        emptyState={<ThreadEmptyState kindFilter={messages.length > 0 ? kindFilter : null} />}
-      />
-      {selectedMessage && <MessageActionsSheet message={selectedMessage} onClose={() => setSelectedMessage(null)} />}
-    </>
-  );
+  return {
+    toolbar: (
+      <>
+        <Button compact variant="tonal" icon={MessageSquarePlus} label="Add to thread" onPress={openEditor} />
+        {messages.length > 0 && <KindFilter selectedKind={kindFilter} onChange={setKindFilter} />}
+      </>
+    ),
+    appearance: 'cards',
+    items: kindFilter ? messages.filter(({ kind }) => kind === kindFilter) : messages,
+    getKey: (message) => message.id,
+    renderItem: (message) => <MessageCard message={message} onOpenActions={setSelectedMessage} />,
+    emptyState: <ThreadEmptyState kindFilter={messages.length > 0 ? kindFilter : null} />,
+    sheet: selectedMessage && (
+      <MessageActionsSheet message={selectedMessage} onClose={() => setSelectedMessage(null)} />
+    ),
+  };
 }
 
 type KindFilterProps = { selectedKind: MessageKind | null; onChange: (kind: MessageKind | null) => void };

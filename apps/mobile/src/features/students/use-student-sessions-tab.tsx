@@ -1,8 +1,9 @@
 import type { Instant, Session, Student } from '@tutor/domain';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { useMemo, useState, type ReactElement } from 'react';
-import { Button, CardList, EmptyState } from '../../ui';
-import { useNow, usePullToRefresh, useReplica } from '../../workspace';
+import { useMemo, useState } from 'react';
+import { Button, EmptyState } from '../../ui';
+import { useNow, useReplica } from '../../workspace';
+import type { ProfileTab } from './profile-list';
 import { getSessionGroup, listStudentSessions, type SessionGroup } from './selectors';
 import { openNewSession } from './student-navigation';
 import { StudentSessionRow } from './student-session-row';
@@ -26,36 +27,31 @@ function buildListItems(sessions: readonly Session[], now: Instant, isExpanded: 
   return items;
 }
 
-export function StudentSessionsTab({ student, header }: { student: Student; header: ReactElement }): ReactElement {
+export function useStudentSessionsTab(student: Student): ProfileTab<ListItem> {
   const replica = useReplica();
   const now = useNow();
-  const pullToRefresh = usePullToRefresh();
   const [isExpanded, setIsExpanded] = useState(false);
   const items = useMemo(
     () => buildListItems(listStudentSessions(replica, student.id, now), now, isExpanded),
     [replica, student.id, now, isExpanded],
   );
-  return (
-    <CardList
-      {...pullToRefresh}
-      header={header}
-      items={items}
-      getKey={({ key }) => key}
-      getSectionTitle={({ group }) => SESSION_GROUP_TITLES[group]}
-      renderItem={(item) =>
-        'session' in item ? (
-          <StudentSessionRow session={item.session} />
-        ) : (
-          <Button compact variant="text" label={`Show ${item.hiddenCount} more`} onPress={() => setIsExpanded(true)} />
-        )
-      }
-      emptyState={
-        <EmptyState icon={CalendarPlus} title="No sessions yet" message="Upcoming and past sessions appear here.">
-          {student.status !== 'archived' && (
-            <Button compact label="Book a session" onPress={() => openNewSession(student)} />
-          )}
-        </EmptyState>
-      }
-    />
-  );
+
+  return {
+    items,
+    getKey: ({ key }) => key,
+    getSectionTitle: ({ group }) => SESSION_GROUP_TITLES[group],
+    renderItem: (item) =>
+      'session' in item ? (
+        <StudentSessionRow session={item.session} />
+      ) : (
+        <Button compact variant="text" label={`Show ${item.hiddenCount} more`} onPress={() => setIsExpanded(true)} />
+      ),
+    emptyState: (
+      <EmptyState icon={CalendarPlus} title="No sessions yet" message="Upcoming and past sessions appear here.">
+        {student.status !== 'archived' && (
+          <Button compact label="Book a session" onPress={() => openNewSession(student)} />
+        )}
+      </EmptyState>
+    ),
+  };
 }
