@@ -4,7 +4,7 @@ import { compareStrings } from '../text';
 import type { Payment } from './payment';
 
 /** In the currency of the package. None is negative. */
-export type PackageBalance = { amountPaid: Price; amountDue: Price; amountOverpaid: Price };
+type PackageBalance = { amountPaid: Price; amountDue: Price; amountOverpaid: Price };
 
 export function getPackageBalance(
   sessionPackage: SessionPackage,

@@ -2,7 +2,7 @@ import { sumPrices, type Money, type Price } from '../money';
 import { compareStrings } from '../text';
 import { addMonths, type LocalDate } from '../time';
 
-export type ReceivedAmount = Money & { paidOn: LocalDate };
+type ReceivedAmount = Money & { paidOn: LocalDate };
 
 export type MonthlyTotal = { monthStartDate: LocalDate; amount: Price };
 
@@ -10,12 +10,12 @@ export type CurrencyMonthlyTotals = { currency: string; monthlyTotals: MonthlyTo
 
 /** Returns the first day of each of the `monthCount` months that end with the month of `date`, oldest first. */
 export function listRecentMonthStartDates(date: LocalDate, monthCount: number): LocalDate[] {
-  const lastStartDate = getPaymentMonthStartDate({ paidOn: date });
+  const lastStartDate = getMonthStartDate(date);
   return Array.from({ length: monthCount }, (_, index) => addMonths(lastStartDate, index + 1 - monthCount));
 }
 
-export function getPaymentMonthStartDate({ paidOn }: { paidOn: LocalDate }): LocalDate {
-  return `${paidOn.slice(0, 7)}-01`;
+export function getMonthStartDate(date: LocalDate): LocalDate {
+  return `${date.slice(0, 7)}-01`;
 }
 
 /** Returns one series per currency of `receivedAmounts`. The currency with the most payments is first. */
@@ -34,6 +34,6 @@ export function sumByCurrencyAndMonth(
 }
 
 function sumMonth(receivedAmounts: readonly ReceivedAmount[], monthStartDate: LocalDate): MonthlyTotal {
-  const monthAmounts = receivedAmounts.filter((received) => getPaymentMonthStartDate(received) === monthStartDate);
+  const monthAmounts = receivedAmounts.filter(({ paidOn }) => getMonthStartDate(paidOn) === monthStartDate);
   return { monthStartDate, amount: sumPrices(monthAmounts.map(({ amount }) => amount)) };
 }

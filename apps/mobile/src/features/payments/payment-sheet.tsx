@@ -9,8 +9,8 @@ import { findLastPaymentMethod, getPackageAmountDue } from './selectors';
 
 type PaymentSheetProps = {
   packageId: string;
-  /** Receives the confirmation text in place of the snackbar, which would cover a sheet below this one. */
-  onSaved?: (message: string) => void;
+  /** Replaces the snackbar, which would cover a sheet below this one. That sheet shows a `RecordedPaymentRow`. */
+  onSaved?: (paymentId: string) => void;
   onClose: () => void;
 };
 
@@ -34,7 +34,7 @@ export function PaymentSheet({ packageId, onSaved, onClose }: PaymentSheetProps)
     onClose();
     const message = `${formatMoney(details.amount, currency)} payment recorded`;
     const action = { label: 'Undo', onPress: () => enqueueMutation(deletePaymentMutation, { id }) };
-    if (onSaved) onSaved(message);
+    if (onSaved) onSaved(id);
     else showSnackbar({ message, action });
   }
 

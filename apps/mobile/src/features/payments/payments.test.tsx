@@ -108,6 +108,18 @@ test('Undo restores a payment that the server has deleted', async () => {
   await waitFor(async () => expect(await fetchRows(phone.client, 'payments')).toMatchObject([{ amount: '400.00' }]));
 });
 
+test('a double tap on Delete still offers Undo', async () => {
+  await openExistingPayment();
+  const deleteButton = await screen.findByRole('button', { name: 'Delete payment' });
+
+  await runUserAction(() => {
+    fireEvent.press(deleteButton);
+    fireEvent.press(deleteButton);
+  });
+
+  expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
 test('a payment rejected because the currency changed can be corrected and saved', async () => {
   const { phone, sessionPackage } = await openPaymentSheet();
   await phone.setConnected(false);

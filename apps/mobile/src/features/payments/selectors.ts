@@ -1,6 +1,6 @@
 import {
+  getMonthStartDate,
   getPackageBalance,
-  getPaymentMonthStartDate,
   sortPayments,
   sumByCurrency,
   sumByCurrencyAndMonth,
@@ -14,7 +14,11 @@ import {
 } from '@tutor/domain';
 import type { Replica, RowIndex } from '../../sync/replica';
 
-const BY_MONTH: RowIndex<'payments'> = { table: 'payments', name: 'month', getKey: getPaymentMonthStartDate };
+const BY_MONTH: RowIndex<'payments'> = {
+  table: 'payments',
+  name: 'month',
+  getKey: ({ paidOn }) => getMonthStartDate(paidOn),
+};
 
 /** Oldest first. */
 export function listPayments(replica: Replica, packageId: string): Payment[] {
