@@ -19,8 +19,9 @@ export function SessionPickerSheet({ studentId, ...pickerProps }: LinkPickerProp
     recent: sessions.filter(({ startsAt }) => startsAt < endOfToday).reverse(),
     upcoming: sessions.filter(({ startsAt }) => startsAt >= endOfToday),
   };
-  const [period, setPeriod] = useState<'recent' | 'upcoming'>(
-    sessionsByPeriod.recent.length > 0 ? 'recent' : 'upcoming',
+  const isSelectionUpcoming = sessionsByPeriod.upcoming.some(({ id }) => id === pickerProps.selectedId);
+  const [period, setPeriod] = useState<keyof typeof sessionsByPeriod>(
+    isSelectionUpcoming || sessionsByPeriod.recent.length === 0 ? 'upcoming' : 'recent',
   );
 
   return (

@@ -1,15 +1,14 @@
-import { compareStrings, formatRelativeInstant, formatVideoDuration } from '@tutor/domain';
+import { formatRelativeInstant, formatVideoDuration } from '@tutor/domain';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../ui';
 import { useDisplay, useReplica } from '../../workspace';
+import { listStudentVideos } from '../videos/selectors';
 import { LinkPickerSheet, type LinkPickerProps } from './link-picker-sheet';
 
 export function VideoPickerSheet({ studentId, ...pickerProps }: LinkPickerProps): ReactElement {
   const display = useDisplay();
-  const videos = useReplica()
-    .listRowsByField('videos', 'studentId', studentId)
-    .sort((left, right) => compareStrings(right.recordedAt, left.recordedAt));
+  const videos = listStudentVideos(useReplica(), studentId);
 
   return (
     <LinkPickerSheet
