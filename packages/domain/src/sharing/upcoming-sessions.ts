@@ -21,8 +21,9 @@ export function formatUpcomingSessions({
   const title = `Upcoming ${sessions.length === 1 ? 'session' : 'sessions'} for ${student.name}`;
   const paragraphs = [title, ...listSessionParagraphs(sessions, display)];
   // The student of an online session may be in another zone.
-  if (sessions.some(({ location }) => isOnlineLocation(location)))
+  if (sessions.some(({ location }) => isOnlineLocation(location))) {
     paragraphs.push(`Times are in ${timeZoneLabel} time.`);
+  }
   return paragraphs.join('\n\n');
 }
 

@@ -13,14 +13,10 @@ function getDetailProps(isEmphasized: boolean): Pick<TextProps, 'variant' | 'col
     : { variant: 'secondary', color: 'onSurfaceVariant' };
 }
 
+type PackageRowProps = { sessionPackage: SessionPackage; group: PackageGroup };
+
 /** Emphasizes the detail that put the package in `group`. */
-export function PackageRow({
-  sessionPackage,
-  group,
-}: {
-  sessionPackage: SessionPackage;
-  group: PackageGroup;
-}): ReactElement {
+export function PackageRow({ sessionPackage, group }: PackageRowProps): ReactElement {
   const { today } = useDisplay();
   const student = useReplica().getRow('students', sessionPackage.studentId);
   return (

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createPackage, createSession, createStudent } from '../../../../server/test/factories';
 import { setUpApp } from '../../../test/set-up-app';
-import { fillField, pressControl } from '../../../test/user-actions';
+import { fillField, pressButton, pressControl } from '../../../test/user-actions';
 
 const app = setUpApp();
 
@@ -28,6 +28,19 @@ test('the Archived filter lists only archived students', async () => {
 
   expect(await screen.findByRole('button', { name: /Hannah Weiss/ })).toBeOnTheScreen();
   expect(screen.queryByText('Mia Torres')).not.toBeOnTheScreen();
+});
+
+test('a student added from the Archived filter is listed', async () => {
+  const phone = await app.createPhone();
+  await createStudent(phone.client);
+  await phone.launchApp('/students');
+  await pressControl('radio', 'Archived 0');
+  await pressButton('New student');
+  await fillField('Name', 'Noah Kim');
+
+  await pressButton('Save student');
+
+  expect(await screen.findByRole('button', { name: /Noah Kim/ })).toBeOnTheScreen();
 });
 
 test('a row sums the credits of the active packages', async () => {

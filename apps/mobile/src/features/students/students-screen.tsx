@@ -23,8 +23,9 @@ import { SyncBanner } from '../sync-status/sync-banner';
 import { listStudents, type StudentFilter } from './selectors';
 import { StudentRow } from './student-row';
 
-const openNewStudent = (): void => router.push('/students/new');
-const openImport = (): void => router.push('/students/import');
+function openImport(): void {
+  router.push('/students/import');
+}
 
 export function StudentsScreen(): ReactElement {
   const replica = useReplica();
@@ -36,8 +37,14 @@ export function StudentsScreen(): ReactElement {
     [replica],
   );
   const matchesQuery = (student: Student): boolean => query === '' || matchesName(student.name, query);
-  const active = studentsByFilter.active.filter(matchesQuery);
-  const archived = studentsByFilter.archived.filter(matchesQuery);
+  const activeStudents = studentsByFilter.active.filter(matchesQuery);
+  const archivedStudents = studentsByFilter.archived.filter(matchesQuery);
+
+  function openNewStudent(): void {
+    // The archived filter would hide the new student.
+    setFilter('active');
+    router.push('/students/new');
+  }
 
   return (
     <Screen
@@ -51,7 +58,7 @@ export function StudentsScreen(): ReactElement {
     >
       <CardList
         {...pullToRefresh}
-        items={filter === 'active' ? active : archived}
+        items={filter === 'active' ? activeStudents : archivedStudents}
         getKey={(student) => student.id}
         renderItem={(student) => <StudentRow student={student} />}
         header={
@@ -62,12 +69,12 @@ export function StudentsScreen(): ReactElement {
                 <SearchField label="Search by name" initialQuery={query} onChange={setQuery} />
                 <Row wrap role="radiogroup" aria-label="Filter by status">
                   <ChoiceChip
-                    label={`Active ${active.length}`}
+                    label={`Active ${activeStudents.length}`}
                     selected={filter === 'active'}
                     onPress={() => setFilter('active')}
                   />
                   <ChoiceChip
-                    label={`Archived ${archived.length}`}
+                    label={`Archived ${archivedStudents.length}`}
                     selected={filter === 'archived'}
                     onPress={() => setFilter('archived')}
                   />
@@ -76,14 +83,16 @@ export function StudentsScreen(): ReactElement {
             )}
           </Column>
         }
-        emptyState={<StudentsEmptyState filter={filter} hasQuery={query.trim() !== ''} />}
+        emptyState={<StudentsEmptyState filter={filter} hasQuery={query.trim() !== ''} onAddStudent={openNewStudent} />}
       />
       <FloatingButton label="New student" onPress={openNewStudent} />
     </Screen>
   );
 }
 
-function StudentsEmptyState({ filter, hasQuery }: { filter: StudentFilter; hasQuery: boolean }): ReactElement {
+type StudentsEmptyStateProps = { filter: StudentFilter; hasQuery: boolean; onAddStudent: () => void };
+
+function StudentsEmptyState({ filter, hasQuery, onAddStudent }: StudentsEmptyStateProps): ReactElement {
   if (hasQuery) {
     const otherFilterLabel = filter === 'active' ? 'Archived' : 'Active';
     const message = `Try another spelling, or look under ${otherFilterLabel}.`;
@@ -99,7 +108,7 @@ function StudentsEmptyState({ filter, hasQuery }: { filter: StudentFilter; hasQu
       title="No connected students yet"
       message="Add your first student, or bring your list from another app."
     >
-      <Button compact label="Add a student" onPress={openNewStudent} />
+      <Button compact label="Add a student" onPress={onAddStudent} />
       <Button compact variant="tonal" label="Import from a file or contacts" onPress={openImport} />
     </EmptyState>
   );
