@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { fetchRows } from '../../../server/test/factories';
 import { waitUntil } from '../../../server/test/wait-until';
 import { createFakeCoreAdapters } from '../../test/adapters/fake-core-adapters';
-import { setUpSyncServer } from '../../test/sync/headless-phone';
+import { setUpSyncServer } from '../../test/sync/set-up-sync-server';
 import { createStudentMutation } from '../features/students/mutations';
 import { AccountManager } from './account-manager';
 
@@ -82,6 +82,31 @@ test('stays signed in when a captive portal answers 401', async () => {
   await accountManager.checkWithServer();
 
   expect(getAccount().professional.status).toBe('approved');
+});
+
+describe('a deferred approval', () => {
+  let endDeferral;
+
+  beforeEach(async () => {
+    client = await server.call('createAccount', { status: 'pending' });
+    await accountManager.signIn(client);
+    endDeferral = accountManager.deferApproval();
+    await setStatus('approved');
+  });
+
+  test('is not applied by a check', async () => {
+    await accountManager.checkWithServer();
+
+    expect(getAccount().professional.status).toBe('pending');
+  });
+
+  test('is applied by the first check after the deferral ends', async () => {
+    endDeferral();
+
+    await accountManager.checkWithServer();
+
+    expect(getAccount().professional.status).toBe('approved');
+  });
 });
 
 describe('suspension', () => {

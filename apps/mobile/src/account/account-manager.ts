@@ -19,11 +19,16 @@ export type Account = {
   syncEngine: SyncEngine | null;
 };
 
-export type AuthState = { isRestoring: boolean; account: Account | null };
+type AuthState = {
+  isRestoring: boolean;
+  account: Account | null;
+  /** The email of the last account, when the server and not the user signed it out. */
+  revokedAccountEmail: string | null;
+};
 
 /** Owns the signed-in account: its tokens, its cached profile and the lifetime of its sync engine. */
 export class AccountManager {
-  readonly authStore = createStore<AuthState>(() => ({ isRestoring: true, account: null }));
+  readonly authStore = createStore<AuthState>(() => ({ isRestoring: true, account: null, revokedAccountEmail: null }));
   readonly httpClient: HttpClient;
   private readonly adapters: CoreAdapters;
   private readonly definitions: readonly MutationDefinition<unknown>[];
@@ -31,6 +36,7 @@ export class AccountManager {
   private readonly eraseCachedFiles?: () => Promise<unknown>;
   private readonly runSerially = pLimit(1);
   private hasRestoreFailed = false;
+  private isApprovalDeferred = false;
 
   constructor(
     adapters: CoreAdapters,
@@ -79,14 +85,8 @@ export class AccountManager {
   }
 
   /** Erases the replica and keeps the account's unsent work. Offline, the token is revoked at the next check. */
-  async signOut(client = this.authStore.getState().account?.client): Promise<void> {
-    await this.runForClient(client, async ({ syncEngine }) => {
-      await this.accountStorage.clearAccount();
-      syncEngine?.stopEngine();
-      this.authStore.setState({ account: null });
-      await this.eraseServerData();
-    });
-    void this.checkWithServer();
+  signOut(): Promise<void> {
+    return this.signOutClient(this.authStore.getState().account?.client, { isRevoked: false });
   }
 
   /** Checks the status, syncs and revokes signed-out tokens. Never rejects: the next call repeats what failed. */
@@ -102,9 +102,27 @@ export class AccountManager {
     await this.updateProfessional(client, await client.sendRequest<Professional>({ method: 'GET', path: '/v1/me' }));
   }
 
+  /** An applicant's approval is not applied until the returned function is called and the status is read again. */
+  deferApproval(): () => void {
+    this.isApprovalDeferred = true;
+    return () => {
+      this.isApprovalDeferred = false;
+    };
+  }
+
   /** An approved account receives its profile and status with the pull. */
   private refreshAccount(): Promise<void> {
     return this.authStore.getState().account?.syncEngine?.runSync() ?? this.reloadProfessional();
+  }
+
+  private async signOutClient(client: AccountClient | undefined, { isRevoked }: { isRevoked: boolean }): Promise<void> {
+    await this.runForClient(client, async ({ professional, syncEngine }) => {
+      await this.accountStorage.clearAccount();
+      syncEngine?.stopEngine();
+      this.authStore.setState({ account: null, revokedAccountEmail: isRevoked ? professional.email : null });
+      await this.eraseServerData();
+    });
+    void this.checkWithServer();
   }
 
   /** Removes what an interrupted sign-out left in storage, or an uninstall in the iOS keychain. */
@@ -130,7 +148,7 @@ export class AccountManager {
       httpClient: this.httpClient,
       refreshToken,
       accessToken,
-      onRefreshRefused: () => this.signOut(client),
+      onRefreshRefused: () => this.signOutClient(client, { isRevoked: true }),
       onStatusRefused: (statusFields) => this.updateProfessional(client, statusFields),
     });
     await this.setAccount(client, professional, null);
@@ -143,6 +161,8 @@ export class AccountManager {
   }
 
   private async applyProfessional(account: Account, professional: Professional): Promise<void> {
+    const isApproval = professional.status === 'approved' && account.professional.status !== 'approved';
+    if (isApproval && this.isApprovalDeferred) return;
     if (JSON.stringify(professional) === JSON.stringify(account.professional)) return;
     await this.setAccount(account.client, professional, account.syncEngine);
     await this.accountStorage.saveProfessional(professional);

@@ -2,6 +2,7 @@ import { DomainError } from '@tutor/domain';
 import { ApiError, NetworkError } from './errors';
 
 const MESSAGES_BY_CODE: Readonly<Record<string, string>> = {
+  account_not_approved: "Your account's status doesn't allow this right now.",
   body_too_large: 'This is too large to save. Shorten it and try again.',
   duplicate_id: 'This was already saved.',
   edit_conflict: 'A newer edit from another device was kept.',

@@ -17,6 +17,14 @@ export class FakeNetwork {
     for (const listener of this.listeners) listener(isConnected);
   }
 
+  /** Delays every request, as a weak signal does, until the returned function is called. */
+  pauseRequests() {
+    let resumeRequests;
+    const resumption = new Promise((resolve) => (resumeRequests = resolve));
+    this.interceptRequest = (sendRequest) => resumption.then(sendRequest);
+    return resumeRequests;
+  }
+
   async fetch(url, init) {
     const request = { ...init, path: new URL(url).pathname };
     this.requests.push(`${request.method} ${request.path}`);

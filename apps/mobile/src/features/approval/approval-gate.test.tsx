@@ -1,11 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { waitUntil } from '../../../../server/test/wait-until';
 import { setUpApp } from '../../../test/set-up-app';
-import { fillField } from '../../../test/user-actions';
+import { fillField, pressButton, runUserAction } from '../../../test/user-actions';
+import { AccountManager } from '../../account/account-manager';
 
 const app = setUpApp();
 
 const listButtonNames = () => screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel);
+
+async function reconnectAndWaitForStatus(phone) {
+  const checkWithServer = jest.spyOn(AccountManager.prototype, 'checkWithServer');
+  await phone.setConnected(true);
+  await runUserAction(() => checkWithServer.mock.results[0].value);
+  checkWithServer.mockRestore();
+}
 
 test.each(['rejected', 'suspended'])('shows a %s account the reason', async (status) => {
   const phone = await app.createPhone({ status, statusReason: 'Expired certificate' });
@@ -43,6 +51,27 @@ test('opens the tabs after an approval, without a restart', async () => {
   await app.server.call('setAccountStatus', phone.account.professionalId, 'approved');
 
   expect(await screen.findByRole('tab', { name: 'Schedule' })).toBeOnTheScreen();
+});
+
+describe('an approval while the profile form is open', () => {
+  beforeEach(async () => {
+    const phone = await app.createPhone({ status: 'pending' });
+    await phone.launchApp();
+    await pressButton('Edit profile');
+    await fillField('Bio', 'Level 3 coach');
+    await app.server.call('setAccountStatus', phone.account.professionalId, 'approved');
+    await reconnectAndWaitForStatus(phone);
+  });
+
+  test('keeps the unsaved text', () => {
+    expect(screen.getByLabelText('Bio')).toHaveDisplayValue('Level 3 coach');
+  });
+
+  test('opens the tabs after the form is saved', async () => {
+    await pressButton('Save profile');
+
+    expect(await screen.findByRole('tab', { name: 'Schedule' })).toBeOnTheScreen();
+  });
 });
 
 test('closes an editor with unsaved changes at a suspension', async () => {

@@ -12,7 +12,7 @@ export function useStatusPolling(): void {
     queryKey: ['account-status'],
     queryFn: () => accountManager.reloadProfessional().then(() => null),
     refetchInterval: POLL_INTERVAL_MS,
-    // An approval replaces every screen, which would discard a half-written profile above the gate.
+    // Regaining focus reads the status at once, which applies an approval that the profile form deferred.
     enabled: isFocused,
   });
 }

@@ -2,7 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { LIMITS, SIGN_UP_CODE_LENGTH, SIGN_UP_CODE_LIFETIME_MIN } from '@tutor/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAccountManager } from '../../account/account-context';
 import { resolveTimeZone } from '../../account/resolve-time-zone';
@@ -25,6 +25,7 @@ function ApplicationForm({ email }: { email: string }): ReactElement {
   const accountManager = useAccountManager();
   const { device } = useAdapters();
   const { runAction, showSnackbar } = useOverlays();
+  const [isResending, setIsResending] = useState(false);
   const passwordFieldProps = usePasswordFieldProps('new-password');
   const form = useForm({
     resolver: valibotResolver(applicationSchema),
@@ -48,7 +49,8 @@ function ApplicationForm({ email }: { email: string }): ReactElement {
   useDiscardPrompt(submission.isDirty && !submission.isSubmitting && !submission.isSaved);
 
   async function resendCode(): Promise<void> {
-    await requestSignUpCode(accountManager.httpClient, email);
+    setIsResending(true);
+    await requestSignUpCode(accountManager.httpClient, email).finally(() => setIsResending(false));
     form.resetField('code');
     showSnackbar({ message: 'A new code is on its way' });
   }
@@ -66,7 +68,9 @@ function ApplicationForm({ email }: { email: string }): ReactElement {
         label={`${SIGN_UP_CODE_LENGTH}-digit code`}
         inputMode="numeric"
         autoComplete="one-time-code"
-        trailing={<Button compact variant="text" label="Resend" onPress={() => runAction(resendCode)} />}
+        trailing={
+          <Button compact variant="text" label="Resend" loading={isResending} onPress={() => runAction(resendCode)} />
+        }
       />
       <FormTextField control={form.control} name="name" label="Your name" autoCapitalize="words" autoComplete="name" />
       <FormTextField

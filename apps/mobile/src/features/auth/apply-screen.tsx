@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 import { useAccountManager } from '../../account/account-context';
@@ -7,6 +7,7 @@ import { requestSignUpCode } from './requests';
 
 export function ApplyScreen(): ReactElement {
   const { httpClient } = useAccountManager();
+  const params = useLocalSearchParams<{ email?: string }>();
 
   async function sendCode(email: string): Promise<void> {
     await requestSignUpCode(httpClient, email);
@@ -18,6 +19,7 @@ export function ApplyScreen(): ReactElement {
       icon={UserRoundPlus}
       title="Apply to join"
       message="We review every coach, tutor and advisor. First, we'll send a code to confirm your email."
+      initialEmail={params.email}
       submitLabel="Send code"
       onSubmit={sendCode}
     />

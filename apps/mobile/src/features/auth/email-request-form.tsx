@@ -1,5 +1,4 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormTextField, useFormSubmission } from '../../forms';
@@ -10,14 +9,19 @@ import { describeError } from './describe-error';
 import { emailRequestSchema } from './schemas';
 
 type EmailRequestFormProps = ScreenIntroProps & {
+  initialEmail?: string;
   submitLabel: string;
   onSubmit: (email: string) => Promise<void>;
 };
 
-/** The first step of applying and of resetting a password. The `email` route parameter prefills its field. */
-export function EmailRequestForm({ submitLabel, onSubmit, ...introduction }: EmailRequestFormProps): ReactElement {
-  const { email = '' } = useLocalSearchParams<{ email?: string }>();
-  const form = useForm({ resolver: valibotResolver(emailRequestSchema), defaultValues: { email } });
+/** The first step of applying and of resetting a password. */
+export function EmailRequestForm({
+  initialEmail = '',
+  submitLabel,
+  onSubmit,
+  ...introduction
+}: EmailRequestFormProps): ReactElement {
+  const form = useForm({ resolver: valibotResolver(emailRequestSchema), defaultValues: { email: initialEmail } });
   const submission = useFormSubmission({ form, describeError, onSubmit: (values) => onSubmit(values.email) });
   return (
     <Screen header={<ScreenHeader />} footer={<AuthSubmitButton submission={submission} label={submitLabel} />}>
@@ -26,7 +30,7 @@ export function EmailRequestForm({ submitLabel, onSubmit, ...introduction }: Ema
         control={form.control}
         name="email"
         label="Email"
-        autoFocus={email === ''}
+        autoFocus={initialEmail === ''}
         returnKeyType="send"
         onSubmitEditing={submission.submitForm}
         {...EMAIL_FIELD_PROPS}

@@ -1,4 +1,5 @@
 import { RESET_LINK_LIFETIME_MIN } from '@tutor/domain';
+import { useLocalSearchParams } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactElement } from 'react';
@@ -9,19 +10,23 @@ import { requestResetLink } from './requests';
 
 export function ForgotPasswordScreen(): ReactElement {
   const { httpClient } = useAccountManager();
-  const [recipientEmail, setRecipientEmail] = useState<string | null>(null);
+  const params = useLocalSearchParams<{ email?: string }>();
+  const [recipientEmail, setRecipientEmail] = useState(params.email ?? '');
+  const [isSent, setIsSent] = useState(false);
 
   async function sendLink(email: string): Promise<void> {
     await requestResetLink(httpClient, email);
     setRecipientEmail(email);
+    setIsSent(true);
   }
 
-  if (recipientEmail === null) {
+  if (!isSent) {
     return (
       <EmailRequestForm
         icon={KeyRound}
         title="Reset your password"
         message="Enter the email you sign in with. We'll send you a link to choose a new password."
+        initialEmail={recipientEmail}
         submitLabel="Send reset link"
         onSubmit={sendLink}
       />
@@ -34,7 +39,7 @@ export function ForgotPasswordScreen(): ReactElement {
         title="Check your email"
         message={`If ${recipientEmail} has an account, a link is on its way. It works for ${RESET_LINK_LIFETIME_MIN} minutes.`}
       >
-        <Button compact variant="tonal" label="Send another link" onPress={() => setRecipientEmail(null)} />
+        <Button compact variant="tonal" label="Send another link" onPress={() => setIsSent(false)} />
       </EmptyState>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { AuthTokens } from '@tutor/domain';
-import { hasErrorCode } from '../../api/errors';
+import { hasErrorCode, NetworkError } from '../../api/errors';
 import type { HttpClient } from '../../api/http-client';
 
 type Credentials = { email: string; password: string };
@@ -15,7 +15,9 @@ export async function requestSignUp(httpClient: HttpClient, application: Applica
     return await httpClient.sendRequest<AuthTokens>({ method: 'POST', path: '/v1/auth/sign-up', body: application });
   } catch (error) {
     if (!hasErrorCode(error, 'invalid_code')) throw error;
-    return requestSignIn(httpClient, application).catch(() => Promise.reject(error));
+    return requestSignIn(httpClient, application).catch((signInError: unknown) => {
+      throw signInError instanceof NetworkError ? signInError : error;
+    });
   }
 }
 

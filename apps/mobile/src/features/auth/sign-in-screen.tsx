@@ -1,11 +1,13 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router } from 'expo-router';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { useAccountManager } from '../../account/account-context';
 import { FormTextField, useFormSubmission } from '../../forms';
-import { Button, Column, COMPACT_MAX_FONT_SCALE, Row, Screen, SPACING, Text } from '../../ui';
+import { Banner, Button, Column, COMPACT_MAX_FONT_SCALE, Row, Screen, SPACING, Text } from '../../ui';
 import { AuthSubmitButton } from './auth-submit-button';
 import { BrandHeader } from './brand-header';
 import { EMAIL_FIELD_PROPS, usePasswordFieldProps } from './credential-field-props';
@@ -16,8 +18,12 @@ import { SignInIllustration } from './sign-in-illustration';
 
 export function SignInScreen(): ReactElement {
   const accountManager = useAccountManager();
+  const revokedAccountEmail = useStore(accountManager.authStore, (state) => state.revokedAccountEmail);
   const passwordFieldProps = usePasswordFieldProps('current-password');
-  const form = useForm({ resolver: valibotResolver(signInSchema), defaultValues: { email: '', password: '' } });
+  const form = useForm({
+    resolver: valibotResolver(signInSchema),
+    defaultValues: { email: revokedAccountEmail ?? '', password: '' },
+  });
   const submission = useFormSubmission({
     form,
     describeError,
@@ -40,6 +46,14 @@ export function SignInScreen(): ReactElement {
         <Text color="onSurfaceVariant">Your whole practice, even without a signal.</Text>
       </Column>
       <Column gap="md">
+        {revokedAccountEmail !== null && (
+          <Banner
+            icon={LockKeyhole}
+            tone="warning"
+            title="You were signed out."
+            message="Sign in again. Any unsent work is still on this phone."
+          />
+        )}
         <FormTextField control={form.control} name="email" label="Email" {...EMAIL_FIELD_PROPS} />
         <FormTextField
           control={form.control}

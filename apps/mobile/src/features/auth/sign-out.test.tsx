@@ -72,7 +72,7 @@ test('leaves nothing of the account on the phone after Discard', async () => {
   );
 });
 
-describe('cached files', () => {
+describe('a sign-out by the server', () => {
   let signedOutPhone;
 
   beforeEach(async () => {
@@ -83,11 +83,19 @@ describe('cached files', () => {
     await screen.findByRole('button', { name: 'Sign in' });
   });
 
-  test('sign-out clears the thumbnails', async () => {
+  test('is explained on the sign-in screen', () => {
+    expect(screen.getByText('You were signed out.')).toBeOnTheScreen();
+  });
+
+  test("prefills the account's email", () => {
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(signedOutPhone.account.email);
+  });
+
+  test('clears the thumbnails', async () => {
     expect(await signedOutPhone.adapters.imageCache.findImageUri('thumbnail')).toBeNull();
   });
 
-  test('sign-out deletes the last shared file', () => {
+  test('deletes the last shared file', () => {
     expect(signedOutPhone.adapters.fileSharer.deleteSharedCopy).toHaveBeenCalled();
   });
 });

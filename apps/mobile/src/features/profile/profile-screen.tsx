@@ -1,6 +1,6 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { getChangedFields } from '@tutor/domain';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAccount, useAccountManager } from '../../account/account-context';
 import { useAdapters } from '../../adapters/adapters-context';
@@ -21,6 +21,8 @@ export function ProfileScreen(): ReactElement {
   const [initialProfile] = useState(professional);
   const form = useForm({ resolver: valibotResolver(profileSchema), defaultValues: getFormValues(initialProfile) });
   const { control } = form;
+  // An approval replaces every screen, which would discard this form's content.
+  useEffect(() => accountManager.deferApproval(), [accountManager]);
 
   async function savePhoto({ photoKey, pickedUri }: ProfileFormOutput['photo']): Promise<void> {
     if (pickedUri) {

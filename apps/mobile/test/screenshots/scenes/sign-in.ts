@@ -50,6 +50,24 @@ export const scenes = [
       await submitSignIn(phone);
     },
   },
+  {
+    name: 'sign-in-signed-out',
+    phoneOptions: { email: 'nadia@example.com' },
+    async prepare(phone) {
+      await phone.openPath('/');
+      await phone.client.post('/v1/auth/sign-out', { refreshToken: phone.account.refreshToken });
+      await phone.page.getByText('You were signed out.').waitFor();
+    },
+  },
+  {
+    name: 'sign-in-submitting',
+    phoneOptions,
+    async prepare(phone) {
+      await phone.openPath('/');
+      await phone.page.route('**/v1/auth/sign-in', () => undefined);
+      await submitSignIn(phone);
+    },
+  },
   { name: 'apply', phoneOptions, prepare: (phone) => phone.openPath('/sign-in/apply') },
   { name: 'application', phoneOptions, isPopulated: true, prepare: openApplication },
   {
