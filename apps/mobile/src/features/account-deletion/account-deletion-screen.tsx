@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { formatLocalDate, getLocalDate, type Instant } from '@tutor/domain';
+import { useNavigation } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useAccount, useAccountManager } from '../../account/account-context';
@@ -16,13 +17,15 @@ export function AccountDeletionScreen(): ReactElement {
 function OpenDeletionRequest({ requestedAt }: { requestedAt: Instant }): ReactElement {
   const accountManager = useAccountManager();
   const { client, professional, timeZone } = useAccount();
+  const navigation = useNavigation();
   const { runAction, showSnackbar } = useOverlays();
   const dateText = formatLocalDate(getLocalDate(requestedAt, timeZone), 'MMMM D');
   const { mutateAsync: withdrawRequest, isPending } = useMutation({
     async mutationFn() {
       await client.sendRequest({ method: 'DELETE', path: '/v1/me/deletion-request' });
       await accountManager.reloadProfessional();
-      closeScreen();
+      // On a slow connection the user may already be on another screen.
+      if (navigation.isFocused()) closeScreen();
       showSnackbar({ message: 'Deletion request withdrawn' });
     },
   });

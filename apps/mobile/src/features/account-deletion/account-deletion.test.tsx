@@ -42,3 +42,19 @@ test('withdraws the request', async () => {
   await screen.findByText('Deletion request withdrawn');
   expect((await phone.client.get('/v1/me')).body.deletionRequestedAt).toBeNull();
 });
+
+test('a slow withdrawal does not close the screen that was opened meanwhile', async () => {
+  const phone = await app.createPhone({ status: 'pending' });
+  await phone.client.post('/v1/me/deletion-request', { password: phone.account.password });
+  await phone.launchApp();
+  await pressButton('Delete account, Requested');
+  const resumeRequests = phone.adapters.network.pauseRequests();
+  await pressButton('Keep my account');
+  await pressButton('Back');
+  await pressButton('Edit profile');
+
+  resumeRequests();
+
+  await screen.findByText('Deletion request withdrawn');
+  expect(screen.getByRole('button', { name: 'Save profile' })).toBeOnTheScreen();
+});
