@@ -12,7 +12,7 @@ test('acceptance 11: tapping an unread notification opens its target and marks i
   await app.server.call('runJob', 'create-due-notifications');
 
   await pressButton('Notifications, 1 unread');
-  await pressButton(/^Unread: Mia Torres in 1 hour/);
+  await pressButton(/^Unread: Mia Torres at 9:00/);
 
   expect(await screen.findByRole('button', { name: 'Mark completed' })).toBeOnTheScreen();
   await waitFor(async () => expect(await fetchRows(phone.client, 'notifications')).toMatchObject([{ read: true }]));

@@ -3,6 +3,7 @@ import { createNativePushAdapters } from './native-push-adapters';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
+  PermissionStatus: { GRANTED: 'granted' },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -15,9 +16,10 @@ const { pushReceiver } = createNativePushAdapters();
 const buildResponse = (data) => ({ notification: { request: { content: { data } } } });
 
 test.each([
-  [{ granted: true, canAskAgain: true }, 'granted'],
-  [{ granted: false, canAskAgain: true }, 'askable'],
-  [{ granted: false, canAskAgain: false }, 'blocked'],
+  [{ granted: true, status: 'granted', canAskAgain: true }, 'granted'],
+  [{ granted: true, status: 'denied', canAskAgain: true }, 'blocked'],
+  [{ granted: false, status: 'denied', canAskAgain: true }, 'askable'],
+  [{ granted: false, status: 'denied', canAskAgain: false }, 'blocked'],
 ])('converts the permission response %j to %s', async (response, expected) => {
   Notifications.requestPermissionsAsync.mockResolvedValue(response);
 

@@ -3,8 +3,13 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { PushAdapters, PushPermission, PushReceiver } from './push-adapters';
 
-function convertPermission({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PushPermission {
-  if (granted) return 'granted';
+function convertPermission({
+  granted,
+  status,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  // On Android 13 and later, only `status` reports that the app's notifications are disabled despite the permission.
+  if (granted) return status === Notifications.PermissionStatus.GRANTED ? 'granted' : 'blocked';
   return canAskAgain ? 'askable' : 'blocked';
 }
 

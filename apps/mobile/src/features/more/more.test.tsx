@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createNotification } from '../../../test/notification-actions';
 import { setUpApp } from '../../../test/set-up-app';
 import { fillField, pressButton } from '../../../test/user-actions';
 
@@ -22,9 +23,7 @@ test.each(['Availability', 'Notifications', 'Packages', 'Calendar feed', 'Export
 );
 
 test('counts unread notifications', async () => {
-  const content = { kind: 'operational', title: 'Maintenance', body: 'On Sunday', targetType: null, targetId: null };
-
-  await app.server.call('createNotification', phone.account.professionalId, content);
+  await createNotification(app.server, phone);
 
   expect(await screen.findByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
 });

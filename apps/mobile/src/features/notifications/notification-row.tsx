@@ -20,8 +20,8 @@ import {
   type IconSource,
   type Tone,
 } from '../../ui';
-import { useDisplay } from '../../workspace';
-import { formatReceivedAt } from './notification-text';
+import { useDisplay, useReplica } from '../../workspace';
+import { formatNotificationTitle, formatReceivedAt } from './notification-text';
 
 const KIND_BADGES: Record<NotificationKind, { icon: IconSource; tone: Tone }> = {
   reminder: { icon: Clock, tone: 'primary' },
@@ -35,9 +35,11 @@ type NotificationRowProps = { notification: Notification; onPress: () => void };
 
 export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
   const styles = useStyles();
-  const { kind, title, body, read, targetType, createdAt } = notification;
+  const display = useDisplay();
+  const { kind, body, read, targetType, createdAt } = notification;
   const { icon, tone } = KIND_BADGES[kind];
-  const receivedText = formatReceivedAt(createdAt, useDisplay());
+  const title = formatNotificationTitle(useReplica(), notification, display);
+  const receivedText = formatReceivedAt(createdAt, display);
   return (
     <RowContainer onPress={onPress} accessibilityLabel={`${read ? '' : 'Unread: '}${title}. ${body} ${receivedText}`}>
       <IconBadge icon={targetType === 'student' ? Users : icon} tone={read ? 'neutral' : tone} />

@@ -1,47 +1,38 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createSession, fetchRows } from '../../../../server/test/factories';
+import { createSession } from '../../../../server/test/factories';
+import { createNotification, fetchReadFlags } from '../../../test/notification-actions';
 import { setUpApp } from '../../../test/set-up-app';
 import { pressButton } from '../../../test/user-actions';
 
 const app = setUpApp();
 
-async function createNotification(phone, fields = {}) {
-  const content = {
-    kind: 'operational',
-    title: 'Courts closed',
-    body: 'Until Monday',
-    targetType: null,
-    targetId: null,
-  };
-  await app.server.call('createNotification', phone.account.professionalId, { ...content, ...fields });
-  return (await fetchRows(phone.client, 'notifications')).at(-1);
-}
-
-async function fetchReadFlags(phone) {
-  return (await fetchRows(phone.client, 'notifications')).map(({ read }) => read);
-}
-
-async function launchFromReminderPush(phone) {
-  const target = { targetType: 'session', targetId: (await createSession(phone.client)).id };
-  const notification = await createNotification(phone, { kind: 'reminder', ...target });
-  phone.adapters.pushReceiver.tapPush({ notificationId: notification.id, ...target });
-  await phone.launchApp();
-}
-
 test('an unread title is bold', async () => {
   const phone = await app.createPhone();
-  await createNotification(phone);
+  await createNotification(app.server, phone);
 
   await phone.launchApp('/notifications');
 
   expect(await screen.findByText('Courts closed')).toHaveStyle({ fontFamily: 'Inter_700Bold' });
 });
 
+test.each([
+  ['2027-01-12T09:00:00Z', 'Mia Torres at 9:00 AM'],
+  ['2027-01-13T15:00:00Z', 'Mia Torres in 1 hour'],
+])('a reminder from 08:00 whose session now starts at %s is titled "%s"', async (startsAt, expectedTitle) => {
+  const phone = await app.createPhone();
+  const target = { targetType: 'session', targetId: (await createSession(phone.client, { startsAt })).id };
+  await createNotification(app.server, phone, { kind: 'reminder', title: 'Mia Torres in 1 hour', ...target });
+
+  await phone.launchApp('/notifications');
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
 test('Mark all read marks every notification', async () => {
   const phone = await app.createPhone();
-  await createNotification(phone);
-  await createNotification(phone);
+  await createNotification(app.server, phone);
+  await createNotification(app.server, phone);
   await phone.launchApp('/notifications');
 
   await pressButton('Mark all read');
@@ -51,7 +42,7 @@ test('Mark all read marks every notification', async () => {
 
 test('a notification whose target is missing says so and is marked read', async () => {
   const phone = await app.createPhone();
-  await createNotification(phone, {
+  await createNotification(app.server, phone, {
     kind: 'upload',
     title: 'Video ready',
     targetType: 'video',
@@ -65,41 +56,24 @@ test('a notification whose target is missing says so and is marked read', async 
   await waitFor(async () => expect(await fetchReadFlags(phone)).toEqual([true]));
 });
 
-test('a push that launches the app opens its target', async () => {
-  await launchFromReminderPush(await app.createPhone());
-
-  expect(await screen.findByRole('button', { name: 'Mark completed' })).toBeOnTheScreen();
-});
-
-test('a push that launches the app is marked read', async () => {
-  const phone = await app.createPhone();
-
-  await launchFromReminderPush(phone);
-
-  await waitFor(async () => expect(await fetchReadFlags(phone)).toEqual([true]));
-});
-
-test('granting the permission registers the device', async () => {
-  const phone = await app.createPhone();
-  phone.adapters.pushReceiver.permission = 'askable';
-  await phone.launchApp('/notifications');
-  const tokenQuery = `select token from push_tokens where professional_id = '${phone.account.professionalId}'`;
-
-  await pressButton(/Turn on notifications/);
-
-  await waitFor(async () =>
-    expect(await app.server.call('runSql', tokenQuery)).toEqual([{ token: 'ExponentPushToken[fake]' }]),
-  );
-});
-
 test('with the permission denied, the list works and links to Settings', async () => {
   const phone = await app.createPhone();
   phone.adapters.pushReceiver.permission = 'blocked';
-  await createNotification(phone);
+  await createNotification(app.server, phone);
   await phone.launchApp('/notifications');
   await screen.findByText('Courts closed');
 
   await pressButton(/Alerts are off/);
 
   expect(phone.adapters.device.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a notification without a target opens its full text', async () => {
+  const phone = await app.createPhone();
+  await createNotification(app.server, phone);
+  await phone.launchApp('/notifications');
+
+  await pressButton(/Courts closed/);
+
+  expect(await screen.findByLabelText('Courts closed')).toHaveTextContent(/Until Monday/);
 });

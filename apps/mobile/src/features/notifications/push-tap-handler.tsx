@@ -5,12 +5,13 @@ import { useAdapters } from '../../adapters/adapters-context';
 import { useOverlays } from '../../ui';
 import { useIsReplicaComplete, useReplica, useSyncEngine } from '../../workspace';
 import { markNotificationsReadMutation } from './mutations';
-import { findTargetPath } from './selectors';
 import { getMissingTargetMessage } from './notification-text';
+import { recordPushTap } from './record-push-tap';
+import { findTargetPath } from './selectors';
 
 /** Opens the target of a tapped push and marks its notification read, also when the tap launched the app. */
 export function PushTapHandler(): null {
-  const { pushReceiver } = useAdapters();
+  const { pushReceiver, storage } = useAdapters();
   const { enqueueMutation, replicaStore, runSync } = useSyncEngine();
   const { runAction, showSnackbar } = useOverlays();
   const replica = useReplica();
@@ -18,6 +19,7 @@ export function PushTapHandler(): null {
   const [tappedIds, setTappedIds] = useState<readonly string[]>([]);
 
   const handleTap = useEffectEvent(async (data: PushData) => {
+    if (!(await recordPushTap(storage, data.notificationId))) return;
     setTappedIds((ids) => [...ids, data.notificationId]);
     if (!data.targetType) return router.navigate('/notifications');
     // A push can arrive before the pull that brings its target.
