@@ -7,6 +7,7 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('expo-image-picker', () => ({
+  CameraType: { front: 'front' },
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -37,6 +38,12 @@ test.each([
   await pickPhoto('library');
 
   expect(manipulatorContext.resize).toHaveBeenCalledWith(expectedSize);
+});
+
+test('opens the front camera', async () => {
+  await pickPhoto('camera');
+
+  expect(launchCameraAsync).toHaveBeenLastCalledWith(expect.objectContaining({ cameraType: 'front' }));
 });
 
 test('reports a closed picker as cancelled', async () => {

@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  CameraType,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -12,7 +13,12 @@ const MAX_SIDE_PX = 640;
 const JPEG_QUALITY = 0.8;
 
 // `aspect` applies to Android. The iOS editor always crops to a square.
-const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], allowsEditing: true, aspect: [1, 1] };
+const PICKER_OPTIONS: ImagePickerOptions = {
+  mediaTypes: ['images'],
+  allowsEditing: true,
+  aspect: [1, 1],
+  cameraType: CameraType.front,
+};
 
 export async function pickPhoto(source: PhotoSource): Promise<PhotoPickResult> {
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return { type: 'denied' };
