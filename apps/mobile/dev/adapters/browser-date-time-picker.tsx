@@ -1,6 +1,9 @@
+import { LIMITS } from '@tutor/domain';
 import { useState, type ReactElement } from 'react';
 import type { DateTimePickerProps } from '../../src/adapters/core/core-adapters';
 import { Button, RADII, Sheet, SPACING, TEXT_STYLES, useAppTheme } from '../../src/ui';
+
+const DATE_RANGE = { min: `${LIMITS.minYear}-01-01`, max: `${LIMITS.maxYear}-12-31` };
 
 export function BrowserDateTimePicker({ mode, title, value, onConfirm, onCancel }: DateTimePickerProps): ReactElement {
   const { colors, dark } = useAppTheme();
@@ -21,7 +24,8 @@ export function BrowserDateTimePicker({ mode, title, value, onConfirm, onCancel 
         type={mode}
         aria-label={`Choose ${mode}`}
         defaultValue={value}
-        onChange={(event) => setSelectedValue(event.target.value)}
+        {...(mode === 'date' && DATE_RANGE)}
+        onChange={({ target }) => setSelectedValue(target.validity.valid ? target.value : '')}
         style={style}
       />
       <Button label="Done" disabled={selectedValue === ''} onPress={() => onConfirm(selectedValue)} />
