@@ -38,3 +38,9 @@ test('returns the primary phone number of a contact without an email', async () 
     contact: { name: 'Mia Torres', email: '', phone: '+1 555 010 0142' },
   });
 });
+
+test('joins the name parts that the iOS picker returns in place of a name', async () => {
+  presentContactPickerAsync.mockResolvedValue({ firstName: 'Mia', lastName: 'Torres' });
+
+  expect(await nativeContactPicker.pickContact()).toMatchObject({ contact: { name: 'Mia Torres' } });
+});

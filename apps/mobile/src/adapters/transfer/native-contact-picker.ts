@@ -1,6 +1,6 @@
 // The legacy picker returns the contact itself. `Contact.presentPicker` returns an id, and reading that contact
 // needs access to the whole address book on iOS too.
-import { presentContactPickerAsync, requestPermissionsAsync } from 'expo-contacts/legacy';
+import { presentContactPickerAsync, requestPermissionsAsync, type Contact } from 'expo-contacts/legacy';
 import { Platform } from 'react-native';
 import type { ContactPicker } from './transfer-adapters';
 
@@ -13,13 +13,18 @@ export const nativeContactPicker: ContactPicker = {
     return {
       status: 'picked',
       contact: {
-        name: contact.name ?? '',
+        name: getFullName(contact),
         email: findPrimaryEntry(contact.emails)?.email ?? '',
         phone: findPrimaryEntry(contact.phoneNumbers)?.number ?? '',
       },
     };
   },
 };
+
+/** The iOS picker returns the parts of the name but no `name`, although the type requires it. */
+function getFullName({ name, firstName, middleName, lastName }: Partial<Contact>): string {
+  return name ?? [firstName, middleName, lastName].filter(Boolean).join(' ');
+}
 
 function findPrimaryEntry<Entry extends { isPrimary?: boolean }>(entries: Entry[] = []): Entry | undefined {
   return entries.find((entry) => entry.isPrimary) ?? entries[0];

@@ -1,4 +1,4 @@
-export type FilePickResult =
+type FilePickResult =
   | { status: 'picked'; fileName: string; bytes: Uint8Array }
   | { status: 'too_large'; fileName: string }
   | { status: 'cancelled' };
@@ -9,9 +9,9 @@ export type FilePicker = {
 };
 
 /** A detail that the contact lacks is an empty string. */
-export type PickedContact = { name: string; email: string; phone: string };
+type PickedContact = { name: string; email: string; phone: string };
 
-export type ContactPickResult = { status: 'picked'; contact: PickedContact } | { status: 'cancelled' | 'denied' };
+type ContactPickResult = { status: 'picked'; contact: PickedContact } | { status: 'cancelled' | 'denied' };
 
 export type ContactPicker = { pickContact(): Promise<ContactPickResult> };
 
