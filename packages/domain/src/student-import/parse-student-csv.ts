@@ -19,7 +19,7 @@ const MAX_LENGTHS: readonly [field: keyof StudentProfile, maxLength: number][] =
 
 type MappingError = { lineNumber: number; cause: 'no_name_column' };
 
-export type StudentCsvResult = {
+type StudentCsvResult = {
   students: ImportedStudent[];
   errors: (ImportFileError | MappingError | ImportRowError)[];
 };

@@ -15,9 +15,15 @@ const TABS = [
   { value: 'columns', label: 'Columns' },
 ];
 
-type ImportPreviewScreenProps = { fileName: string; detectedTable: StudentTable; onChangeFile: () => void };
+type ImportPreviewScreenProps = {
+  fileName: string;
+  detectedTable: StudentTable;
+  isChangingFile: boolean;
+  onChangeFile: () => void;
+};
 
-export function ImportPreviewScreen({ fileName, detectedTable, onChangeFile }: ImportPreviewScreenProps): ReactElement {
+export function ImportPreviewScreen(props: ImportPreviewScreenProps): ReactElement {
+  const { fileName, detectedTable, isChangingFile, onChangeFile } = props;
   const { device } = useAdapters();
   const replica = useReplica();
   const buildPreview = (table: StudentTable): ImportPreview =>
@@ -52,7 +58,7 @@ export function ImportPreviewScreen({ fileName, detectedTable, onChangeFile }: I
         <ScreenHeader
           title="Review import"
           leading="close"
-          action={<IconButton icon={FolderOpen} label="Change file" onPress={onChangeFile} />}
+          action={<IconButton icon={FolderOpen} label="Change file" disabled={isChangingFile} onPress={onChangeFile} />}
         />
       }
       footer={<ImportFooter selectedCandidates={preview.candidates.filter(isSelected)} hasNames={hasNames} />}

@@ -14,17 +14,19 @@ export function StudentImportScreen(): ReactElement {
   const { contactPicker, device, filePicker } = useAdapters();
   const { runAction } = useOverlays();
   const [file, setFile] = useState<(ImportFile & { id: string }) | null>(null);
-  const [isReadingFile, setIsReadingFile] = useState(false);
+  // The native pickers throw when a second tap arrives while one is opening.
+  const [openPicker, setOpenPicker] = useState<'file' | 'contact' | null>(null);
   const [isContactAccessDenied, setIsContactAccessDenied] = useState(false);
 
   async function chooseFile(): Promise<void> {
-    setIsReadingFile(true);
-    const pickedFile = await pickImportFile(filePicker).finally(() => setIsReadingFile(false));
+    setOpenPicker('file');
+    const pickedFile = await pickImportFile(filePicker).finally(() => setOpenPicker(null));
     if (pickedFile) setFile({ ...pickedFile, id: device.generateId() });
   }
 
   async function chooseContact(): Promise<void> {
-    const result = await contactPicker.pickContact();
+    setOpenPicker('contact');
+    const result = await contactPicker.pickContact().finally(() => setOpenPicker(null));
     setFile(null);
     setIsContactAccessDenied(result.status === 'denied');
     if (result.status === 'picked') router.replace({ pathname: '/students/new', params: result.contact });
@@ -43,6 +45,7 @@ export function StudentImportScreen(): ReactElement {
         key={file.id}
         fileName={file.fileName}
         detectedTable={file.table}
+        isChangingFile={openPicker === 'file'}
         onChangeFile={() => runAction(chooseFile)}
       />
     );
@@ -55,13 +58,14 @@ export function StudentImportScreen(): ReactElement {
           <Button
             label="Choose a CSV file"
             icon={FileSpreadsheet}
-            loading={isReadingFile}
+            loading={openPicker === 'file'}
             onPress={() => runAction(chooseFile)}
           />
           <Button
             label="Pick from contacts"
             variant="neutral"
             icon={Contact}
+            loading={openPicker === 'contact'}
             onPress={() => runAction(chooseContact)}
           />
         </>

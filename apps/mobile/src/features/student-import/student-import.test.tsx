@@ -151,3 +151,22 @@ test('denied contacts access links to Settings', async () => {
 
   expect(phone.adapters.device.openSettings).toHaveBeenCalledTimes(1);
 });
+
+test('Pick from contacts is disabled while the picker is open', async () => {
+  const phone = await openImport();
+  phone.adapters.contactPicker.pickContact.mockReturnValue(new Promise(() => undefined));
+
+  await pressButton('Pick from contacts');
+
+  expect(screen.getByRole('button', { name: 'Pick from contacts' })).toBeDisabled();
+});
+
+test('Change file is disabled while the picker is open', async () => {
+  const phone = await openImport();
+  await chooseFile(phone, SIBLINGS_CSV);
+  phone.adapters.filePicker.pickSpreadsheet.mockReturnValue(new Promise(() => undefined));
+
+  await pressButton('Change file');
+
+  expect(screen.getByRole('button', { name: 'Change file' })).toBeDisabled();
+});
