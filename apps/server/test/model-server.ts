@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import http from 'node:http';
-import { text } from 'node:stream/consumers';
 
 export function buildCompletion(message, finishReason = 'stop') {
   const choice = { index: 0, message: { role: 'assistant', ...message }, finish_reason: finishReason };
@@ -14,10 +13,14 @@ export function setUpModelServer() {
       modelServer.sendResponse = (response) => response.end(buildCompletion({ content }));
     },
   };
-  const httpServer = http.createServer(async (request, response) => {
-    const bodyText = await text(request);
-    modelServer.requests.push({ path: request.url, headers: request.headers, bodyText, body: JSON.parse(bodyText) });
-    modelServer.sendResponse(response);
+  const httpServer = http.createServer((request, response) => {
+    let bodyText = '';
+    request.setEncoding('utf8').on('data', (chunk) => (bodyText += chunk));
+    // A request that times out before its body is read has no `end` event, so it is neither recorded nor answered.
+    request.on('end', () => {
+      modelServer.requests.push({ path: request.url, headers: request.headers, bodyText, body: JSON.parse(bodyText) });
+      modelServer.sendResponse(response);
+    });
   });
 
   beforeAll(async () => {

@@ -28,7 +28,7 @@ function listSummaries(context) {
   return context.records.map(({ summary }) => summary);
 }
 
-test('a private record does not take one of the five positions', () => {
+test('a private record does not count toward the limit of five', () => {
   const publicRecords = ['1', '2', '3', '4', '5'].map((summary) => ({ summary }));
 
   const context = buildContext({ records: [...publicRecords, { summary: '6', private: true }] });

@@ -8,7 +8,7 @@ const MAX_RECORD_COUNT = 5;
 // Five records of the maximum length would exceed the context window of a small self-hosted model.
 const MAX_FIELD_LENGTH = 1_500;
 
-export type ContextRecord = Pick<SessionRecord, 'summary' | 'goals' | 'nextSteps'> & { date: LocalDate };
+type ContextRecord = Pick<SessionRecord, 'summary' | 'goals' | 'nextSteps'> & { date: LocalDate };
 
 /** Everything about a student that the model receives. `records` is newest first. */
 export type AssistantContext = {

@@ -23,8 +23,14 @@ test('a range that has ended is left out', () => {
   expect(listSearchRanges(SEARCH, '2027-03-14T18:00:00.000Z', 'UTC')).toEqual([]);
 });
 
-test('a search of several dates is described by its first and last', () => {
+test('a search of consecutive dates is described by its first and last', () => {
   const search = { dates: ['2027-01-18', '2027-01-19', '2027-01-20'], timeOfDay: 'any', durationMin: 30 };
 
   expect(formatTimeSearch(search, '2027-01-12')).toBe('30 min between Mon, Jan 18 and Wed, Jan 20');
+});
+
+test('a search of dates with a gap names each date', () => {
+  const search = { dates: ['2027-01-18', '2027-01-22'], timeOfDay: 'any', durationMin: 30 };
+
+  expect(formatTimeSearch(search, '2027-01-12')).toBe('30 min on Mon, Jan 18 or Fri, Jan 22');
 });

@@ -1,7 +1,15 @@
-import { formatWeekdayDate, getInstant, type Instant, type Interval, type LocalDate } from '../time';
+import {
+  addDays,
+  formatWeekdayDate,
+  getInstant,
+  type Instant,
+  type Interval,
+  type LocalDate,
+  type LocalTime,
+} from '../time';
 
 export const TIMES_OF_DAY = ['morning', 'afternoon', 'evening', 'any'] as const;
-export type TimeOfDay = (typeof TIMES_OF_DAY)[number];
+type TimeOfDay = (typeof TIMES_OF_DAY)[number];
 
 /** What the model states. It contains no clock time, so the model cannot choose one. */
 export type TimeSearch = { dates: LocalDate[]; timeOfDay: TimeOfDay; durationMin: number };
@@ -10,14 +18,14 @@ export type TimeSearch = { dates: LocalDate[]; timeOfDay: TimeOfDay; durationMin
 export type SessionProposal = TimeSearch & { freeStarts: Instant[] };
 
 /** A session must fit inside its window. */
-const LOCAL_WINDOWS: Record<TimeOfDay, Interval> = {
+const LOCAL_WINDOWS: Record<TimeOfDay, { start: LocalTime; end: LocalTime }> = {
   morning: { start: '00:00', end: '12:00' },
   afternoon: { start: '12:00', end: '18:00' },
   evening: { start: '17:00', end: '24:00' },
   any: { start: '00:00', end: '24:00' },
 };
 
-export type SearchRange = { date: LocalDate; range: Interval };
+type SearchRange = { date: LocalDate; range: Interval };
 
 /** Returns the instants to pass to `findFreeStarts` for each date, without the time before `now`. */
 export function listSearchRanges({ dates, timeOfDay }: TimeSearch, now: Instant, timeZone: string): SearchRange[] {
@@ -31,7 +39,13 @@ export function listSearchRanges({ dates, timeOfDay }: TimeSearch, now: Instant,
 
 /** "60 min in the afternoon on Thu, Jan 14". */
 export function formatTimeSearch({ dates, timeOfDay, durationMin }: TimeSearch, today: LocalDate): string {
-  const [firstDate, ...laterDates] = dates.map((date) => formatWeekdayDate(date, today));
-  const dateText = laterDates.length > 0 ? `between ${firstDate} and ${laterDates.at(-1)}` : `on ${firstDate}`;
-  return `${durationMin} min ${timeOfDay === 'any' ? '' : `in the ${timeOfDay} `}${dateText}`;
+  const timeOfDayText = timeOfDay === 'any' ? '' : ` in the ${timeOfDay}`;
+  return `${durationMin} min${timeOfDayText} ${formatSearchDates(dates, today)}`;
+}
+
+/** `dates` is sorted. Only consecutive dates are described as a range, because the days between them were searched. */
+function formatSearchDates(dates: readonly LocalDate[], today: LocalDate): string {
+  const dateTexts = dates.map((date) => formatWeekdayDate(date, today));
+  const isRange = dates.length > 1 && dates.slice(1).every((date, index) => addDays(date, -1) === dates[index]);
+  return isRange ? `between ${dateTexts[0]} and ${dateTexts.at(-1)}` : `on ${dateTexts.join(' or ')}`;
 }

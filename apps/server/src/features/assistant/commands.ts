@@ -9,8 +9,8 @@ import { loadConversation } from './conversation';
 import { buildChatMessages } from './prompt';
 import { buildSessionProposal } from './proposal';
 import { parseModelReply, type ModelReply } from './reply';
+import { insertTurns } from './repository';
 import { runWithinRequestLimit } from './request-limit';
-import { insertTurns } from './turn-repository';
 
 /** Answers a prompt and stores both turns. It holds no database connection while the model runs. */
 export async function createExchange(

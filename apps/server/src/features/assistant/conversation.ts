@@ -2,7 +2,7 @@ import * as domain from '@tutor/domain';
 import { sql } from 'kysely';
 import { getOptionalRow, listRowsByField, selectRows } from '../../database/read-rows';
 import type { AccountScope } from '../../database/schema';
-import { listEarlierTurns } from './turn-repository';
+import { listEarlierTurns } from './repository';
 
 /** Everything stored that may accompany a prompt. */
 export type Conversation = {

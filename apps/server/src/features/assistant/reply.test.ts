@@ -11,6 +11,9 @@ test.each([
   'Worked on backhand.',
   '{1, 2} is a subset of {x : x > 0}',
   '[Draft] Good session',
+  '[ ] Warm up\n[ ] Serves',
+  'Tournament dates: [add them here]',
+  '{} is the empty set',
   'Simplify \\frac{1}{2}',
 ])('reads %j as text', (text) => {
   expect(parseModelReply(text, TODAY)).toEqual({ type: 'text', text });

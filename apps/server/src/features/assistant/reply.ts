@@ -5,9 +5,14 @@ import { localDateSchema } from '../../http/field-schemas';
 export const MAX_SEARCH_DATE_COUNT = 14;
 const MAX_DAYS_AHEAD = 366;
 
-/** Matches JSON, also when malformed or inside prose, but not the braces of mathematics such as "{1, 2}". */
-const STRUCTURED_REPLY_PATTERN =
-  /^\{\s*(\}|$)|^\[\s*["{\]]|^null$|\{\s*["']|```json|dates"?\s*:\s*\[|timeOfDay|durationMin/;
+/** These match JSON, also when malformed or inside prose, but not "{1, 2}", "[ ] Warm up" or "Key dates: [add]". */
+const JSON_PATTERNS = [
+  /^(\{\s*\}?|\[\s*\]|null)$/, // An empty value
+  /^\[\s*["{]/, // An array of strings or objects
+  /\{\s*["']/, // An object with a quoted key
+  /```json/,
+  /\bdates"?\s*:\s*\[\s*["']?\d{4}-|timeOfDay|durationMin/, // A key of the time search
+];
 
 export const timeSearchSchema = z.strictObject({
   dates: z.array(localDateSchema).min(1).max(MAX_SEARCH_DATE_COUNT),
@@ -23,7 +28,7 @@ export function parseModelReply(replyText: string, today: LocalDate): ModelReply
   if (text === '' || !isValidText(text, LIMITS.maxTextLength)) {
     throw new Error(`replyText must be 1 to ${LIMITS.maxTextLength} valid characters`);
   }
-  if (!STRUCTURED_REPLY_PATTERN.test(text)) return { type: 'text', text };
+  if (!JSON_PATTERNS.some((pattern) => pattern.test(text))) return { type: 'text', text };
 
   const search = parseTimeSearch(text);
   // "This week" can include days that have passed.

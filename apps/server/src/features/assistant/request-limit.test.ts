@@ -1,17 +1,10 @@
 import { sql } from 'kysely';
+import { askAssistant, askConcurrently, TURNS_PATH } from '../../../test/assistant-requests';
 import { createHttpClient } from '../../../test/http-client';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import { createServer } from '../../create-server';
 
 const server = setUpTestServer();
-
-function askAssistant(client) {
-  return client.post('/v1/assistant/turns', { content: 'Summarize' });
-}
-
-function askConcurrently(client, requestCount) {
-  return Promise.all(Array.from({ length: requestCount }, () => askAssistant(client)));
-}
 
 async function advanceClock(client, now) {
   server.clock.setNow(now);
@@ -74,7 +67,7 @@ test.each([
 test('clearing the history does not reset the limit', async () => {
   const client = await server.createClient();
   await askConcurrently(client, 30);
-  await client.delete('/v1/assistant/turns');
+  await client.delete(TURNS_PATH);
 
   const response = await askAssistant(client);
 

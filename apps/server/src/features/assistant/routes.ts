@@ -1,8 +1,8 @@
 import { emptyResponseSchema } from '../../http/response-schemas';
 import { defineAccountRoute, type Route } from '../../http/route';
 import { createExchange } from './commands';
+import { deleteTurns, getTurnPage } from './repository';
 import { createTurnSchema, exchangeSchema, turnPageQuerySchema, turnPageSchema } from './schemas';
-import { deleteTurns, getTurnPage } from './turn-repository';
 
 export const assistantRoutes: Route[] = [
   defineAccountRoute({

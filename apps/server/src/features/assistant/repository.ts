@@ -63,7 +63,7 @@ export async function listEarlierTurns(
   return turns.reverse();
 }
 
-/** Call it inside `runAssistantTransaction`, which gives the turns consecutive positions in the history. */
+/** Call it inside `runAssistantTransaction`, so that no concurrent exchange is inserted between the turns. */
 export async function insertTurns(
   { database, professionalId }: AccountScope,
   turns: readonly AssistantTurn[],
