@@ -19,7 +19,8 @@ export function assertPrivacyEditsSynced({ rejectedMutations }: QueueState): voi
 }
 
 export function describeAssistantError(error: unknown): string {
-  if (error instanceof RejectedPrivacyEditError)
+  if (error instanceof RejectedPrivacyEditError) {
     return "A record you made private didn't sync. Review that change first.";
+  }
   return hasErrorCode(error, 'assistant_rate_limited') ? 'Assistant limit reached, try later' : 'Assistant unavailable';
 }

@@ -4,6 +4,7 @@ import { AccessibilityInfo, View, type FlatList } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { createThemedStyles, Screen, Skeleton, SPACING } from '../../ui';
 import { useIsOnline } from '../../workspace';
+import { describeAssistantError } from './assistant-errors';
 import { AssistantHeader } from './assistant-header';
 import { useAssistantHistory, useAssistantRequest } from './assistant-queries';
 import { Composer } from './composer';
@@ -36,7 +37,10 @@ export function AssistantScreen(): ReactElement {
     listRef.current?.scrollToOffset({ offset: 0 });
     request.mutate(
       { content, ...contextIds },
-      { onSuccess: ({ assistantTurn }) => AccessibilityInfo.announceForAccessibility(assistantTurn.content) },
+      {
+        onSuccess: ({ assistantTurn }) => AccessibilityInfo.announceForAccessibility(assistantTurn.content),
+        onError: (error) => AccessibilityInfo.announceForAccessibility(describeAssistantError(error)),
+      },
     );
   }
 

@@ -1,11 +1,25 @@
 import { LIMITS } from '@tutor/domain';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import * as v from 'valibot';
 import { createTextSchema } from '../../forms';
-import { BareInput, createThemedStyles, FieldError, IconButton, MIN_TOUCH_SIZE, RADII, Row, SPACING } from '../../ui';
+import {
+  BareInput,
+  createThemedStyles,
+  FieldError,
+  IconButton,
+  MIN_TOUCH_SIZE,
+  RADII,
+  Row,
+  SnackbarInset,
+  SPACING,
+  TAB_BAR_HEIGHT,
+} from '../../ui';
 import { useIsOnline } from '../../workspace';
+
+const BOTTOM_MARGIN = SPACING.sm;
 
 const promptSchema = createTextSchema(LIMITS.maxTextLength);
 
@@ -20,9 +34,12 @@ type ComposerProps = {
 export function Composer({ contextChip, text, canSend, onChangeText, onSend }: ComposerProps): ReactElement {
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
   const { issues } = v.safeParse(promptSchema, text);
   return (
-    <View style={styles.composer}>
+    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.composer}>
+      <SnackbarInset height={insets.bottom + TAB_BAR_HEIGHT + BOTTOM_MARGIN + height} />
       {contextChip}
       <Row align="flex-end">
         <BareInput
@@ -51,7 +68,7 @@ export function Composer({ contextChip, text, canSend, onChangeText, onSend }: C
 const useStyles = createThemedStyles((colors) => ({
   composer: {
     marginHorizontal: SPACING.lg,
-    marginBottom: SPACING.sm,
+    marginBottom: BOTTOM_MARGIN,
     paddingHorizontal: SPACING.sm,
     paddingTop: SPACING.xxs,
     paddingBottom: SPACING.sm,

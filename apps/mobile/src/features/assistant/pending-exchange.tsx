@@ -25,7 +25,7 @@ export function PendingExchange({ prompt, error, canRetry, onRetry, onEdit }: Pe
           <Row>
             <Icon icon={CircleAlert} color="error" />
             <Column grow>
-              <Text role="alert" aria-live="polite" variant="bodyStrong" color="error">
+              <Text role="alert" variant="bodyStrong" color="error">
                 {describeAssistantError(error)}
               </Text>
             </Column>

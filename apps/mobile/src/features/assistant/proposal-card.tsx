@@ -2,6 +2,7 @@ import {
   formatRelativeInstant,
   formatTimeSearch,
   formatWeekdayDate,
+  listSearchRanges,
   type AssistantTurn,
   type Instant,
   type Session,
@@ -73,11 +74,15 @@ function BookedCard({ session }: { session: Session }): ReactElement {
 }
 
 function NoFreeTimeCard({ turn, proposal }: ProposalCardProps): ReactElement {
-  const { today } = useDisplay();
+  const { timeZone, today } = useDisplay();
+  const hasPassed = listSearchRanges(proposal, useNow(), timeZone).length === 0;
   const date = proposal.dates.find((proposedDate) => proposedDate >= today) ?? today;
   return (
     <Card>
-      <CardHeading title="No free times" subtitle={`For ${formatTimeSearch(proposal, today)}`} />
+      <CardHeading
+        title={hasPassed ? 'These times have passed' : 'No free times'}
+        subtitle={`For ${formatTimeSearch(proposal, today)}`}
+      />
       <Button
         compact
         variant="neutral"

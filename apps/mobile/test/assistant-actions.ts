@@ -1,0 +1,6 @@
+import { fillField, pressButton } from './user-actions';
+
+export async function sendPrompt(prompt) {
+  await fillField('Ask the assistant', prompt);
+  await pressButton('Send');
+}
