@@ -18,8 +18,9 @@ import {
 } from '../../ui';
 import { useIsOnline } from '../../workspace';
 import { SyncBanner } from '../sync-status/sync-banner';
-import { FeedLinkCard, useCopyLink } from './feed-link-card';
+import { FeedLinkCard } from './feed-link-card';
 import type { CalendarFeed } from './use-calendar-feed';
+import { useCopyLink } from './use-copy-link';
 
 const REPLACE_CONFIRMATION: ConfirmationRequest = {
   title: 'Replace the link?',

@@ -16,15 +16,7 @@ import {
   Text,
   useOverlays,
 } from '../../ui';
-
-export function useCopyLink(url: string): () => Promise<void> {
-  const { device } = useAdapters();
-  const { showSnackbar } = useOverlays();
-  return async () => {
-    await device.copyText(url);
-    showSnackbar({ message: 'Link copied' });
-  };
-}
+import { useCopyLink } from './use-copy-link';
 
 export function FeedLinkCard({ url }: { url: string }): ReactElement {
   const { device } = useAdapters();

@@ -12,7 +12,7 @@ const REQUESTS = {
 } as const;
 
 type FeedLink = { url: string | null };
-export type FeedChange = 'enable' | 'replace' | 'disable';
+type FeedChange = 'enable' | 'replace' | 'disable';
 
 export type CalendarFeed = {
   /** Null while the feed is off, and undefined until it has been read. */

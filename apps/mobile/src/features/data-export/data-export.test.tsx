@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 import { nodeFetch } from '../../../../server/test/http-client';
+import { allowRequests, refuseRequests } from '../../../test/refuse-requests';
 import { setUpApp } from '../../../test/set-up-app';
 import { fillField, pressButton } from '../../../test/user-actions';
 
@@ -14,10 +15,7 @@ async function openExport() {
 
 /** Saves a student whose request is answered 429, so it stays queued while the phone is online. */
 async function queueStudent(phone) {
-  const error = { code: 'rate_limited', message: 'Too many requests', details: {} };
-  const refusal = { status: 429, headers: new Map([['X-Request-Id', '1']]), json: async () => ({ error }) };
-  phone.adapters.network.interceptRequest = (sendRequest, { path }) =>
-    path === '/v1/students' ? refusal : sendRequest();
+  refuseRequests(phone, 'POST /v1/students');
   await phone.openPath('/students/new');
   await fillField('Name', 'Mia Torres');
   await pressButton('Save student');
@@ -28,7 +26,7 @@ test('the shared file contains an edit that was still queued', async () => {
   const phone = await openExport();
   const { shareFile } = phone.adapters.fileSharer;
   await queueStudent(phone);
-  phone.adapters.network.interceptRequest = (sendRequest) => sendRequest();
+  allowRequests(phone);
 
   await pressButton('Export and share');
 
@@ -71,5 +69,5 @@ test('exporting is disabled offline', async () => {
 
   await phone.setConnected(false);
 
-  expect(await screen.findByRole('button', { name: 'Export and share' })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Export and share', disabled: true })).toBeOnTheScreen();
 });

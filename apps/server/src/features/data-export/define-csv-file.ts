@@ -30,11 +30,15 @@ export function defineCsvFile<Row>({ name, buildQuery, columns }: CsvFileDefinit
 }
 
 function formatCsvLines(rows: Cell[][]): string {
-  const escapeCell = (cell: Cell): Cell => (typeof cell === 'string' ? escapeSpreadsheetText(cell) : cell);
-  // Some spreadsheets also split on semicolons and tabs, which would let the rest of an unquoted cell be a formula.
-  const quotes = (cell: Cell): boolean => /[;\t]/.test(String(cell));
-  return `${unparse(
-    rows.map((cells) => cells.map(escapeCell)),
-    { quotes },
-  )}\r\n`;
+  const escapedRows = rows.map((cells) => cells.map(escapeCell));
+  return `${unparse(escapedRows, { quotes: hasOtherDelimiter })}\r\n`;
+}
+
+function escapeCell(cell: Cell): Cell {
+  return typeof cell === 'string' ? escapeSpreadsheetText(cell) : cell;
+}
+
+/** Some spreadsheets also split on semicolons and tabs, which would let the rest of an unquoted cell be a formula. */
+function hasOtherDelimiter(cell: Cell): boolean {
+  return /[;\t]/.test(String(cell));
 }

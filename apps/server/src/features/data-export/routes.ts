@@ -1,8 +1,7 @@
 import { getLocalDate, type Instant, type Professional } from '@tutor/domain';
-import { z } from 'zod';
-import { signedUrlResponseSchema } from '../../http/response-schemas';
 import { defineAccountRoute, type Route } from '../../http/route';
 import { createSignedUrl } from '../../http/signed-urls';
+import { exportUrlSchema } from './schemas';
 import { runSnapshotTransaction } from './snapshot';
 import { writeArchive } from './write-archive';
 
@@ -21,7 +20,7 @@ export const dataExportRoutes: Route[] = [
     method: 'POST',
     path: '/v1/export-url',
     summary: "Create a signed URL for downloading all of the account's data",
-    response: signedUrlResponseSchema.extend({ fileName: z.string() }),
+    response: exportUrlSchema,
     handle: async ({ services, account }) => ({
       url: await createSignedUrl(services, account, DOWNLOAD_PATH),
       fileName: getArchiveName(account.professional, services.clock.getNow()),
