@@ -5,14 +5,15 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import {
   COMPACT_MAX_FONT_SCALE,
   createThemedStyles,
   Icon,
   RADII,
+  SnackbarInset,
   SPACING,
   TAB_BAR_HEIGHT,
+  TabList,
   Text,
   Touchable,
 } from '../ui';
@@ -40,7 +41,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <TabList style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, label, icon }) => {
         const isSelected = name === selectedName;
         const color = isSelected ? 'primary' : 'onSurfaceVariant';
@@ -57,7 +58,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
           </Touchable>
         );
       })}
-    </View>
+      <SnackbarInset height={insets.bottom + TAB_BAR_HEIGHT} />
+    </TabList>
   );
 }
 

@@ -21,6 +21,8 @@ export type CardListProps<Item> = {
   header?: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
+  /** Keeps the scroll position when the items become fewer or shorter. */
+  minContentHeight?: number;
   refreshing?: boolean;
   onRefresh?: () => void;
 };
@@ -67,7 +69,7 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={props.footer}
       ListEmptyComponent={items.length === 0 ? props.emptyState : null}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { minHeight: props.minContentHeight }]}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // The default keeps the scroll position, which hides a row added at the top.

@@ -1,8 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconSource } from './icon';
-import { createThemedStyles, SPACING } from './theme';
+import { SnackbarInset } from './snackbar-inset';
+import { createThemedStyles, SPACING, TAB_BAR_HEIGHT } from './theme';
 import { Touchable } from './touchable';
 
 const SIZE = 56;
@@ -16,11 +18,13 @@ type FloatingButtonProps = { label: string; onPress: () => void; icon?: IconSour
 /** The primary action of a tab. Other screens put theirs in the `footer` of `Screen`. */
 export function FloatingButton({ label, onPress, icon = Plus }: FloatingButtonProps): ReactElement {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
     <View style={styles.container}>
       <Touchable aria-label={label} onPress={onPress} style={styles.button}>
         <Icon icon={icon} size={26} color="onPrimary" />
       </Touchable>
+      <SnackbarInset height={insets.bottom + TAB_BAR_HEIGHT + SPACING.lg + SIZE} />
     </View>
   );
 }

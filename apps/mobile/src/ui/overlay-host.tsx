@@ -1,10 +1,11 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Portal, ThemeProvider } from 'react-native-paper';
 import { ConfirmationSheet } from './confirmation-sheet';
 import { Column } from './layout';
 import { OverlayContext, type ConfirmationRequest, type SnackbarRequest } from './overlay-context';
 import { Snackbar } from './snackbar';
+import { SnackbarInsetContext } from './snackbar-inset';
 import { useAppTheme, type AppTheme } from './theme';
 
 type OpenConfirmation = ConfirmationRequest & { resolve: (isConfirmed: boolean) => void };
@@ -17,6 +18,13 @@ export function OverlayHost({ children, getErrorMessage }: OverlayHostProps): Re
   const [overlayTheme, setOverlayTheme] = useState<AppTheme>();
   const systemTheme = useAppTheme();
   const [modalCount, setModalCount] = useState(0);
+  const [snackbarInsets, setSnackbarInsets] = useState<readonly { height: number }[]>([]);
+
+  const registerSnackbarInset = useCallback((height: number) => {
+    const inset = { height };
+    setSnackbarInsets((insets) => [...insets, inset]);
+    return () => setSnackbarInsets((insets) => insets.filter((otherInset) => otherInset !== inset));
+  }, []);
 
   const overlays = useMemo(() => {
     async function runAction(action: () => unknown): Promise<void> {
@@ -59,19 +67,26 @@ export function OverlayHost({ children, getErrorMessage }: OverlayHostProps): Re
 
   return (
     <OverlayContext value={overlays}>
-      <Portal.Host>
-        <Column grow collapsable={false} aria-hidden={modalCount > 0}>
-          {children}
-        </Column>
-        {confirmation && (
-          <ThemeProvider theme={overlayTheme ?? systemTheme}>
-            <ConfirmationSheet request={confirmation} onAnswer={closeConfirmation} />
-          </ThemeProvider>
-        )}
-      </Portal.Host>
+      <SnackbarInsetContext value={registerSnackbarInset}>
+        <Portal.Host>
+          <Column grow collapsable={false} aria-hidden={modalCount > 0}>
+            {children}
+          </Column>
+          {confirmation && (
+            <ThemeProvider theme={overlayTheme ?? systemTheme}>
+              <ConfirmationSheet request={confirmation} onAnswer={closeConfirmation} />
+            </ThemeProvider>
+          )}
+        </Portal.Host>
+      </SnackbarInsetContext>
       {snackbar && (
         <ThemeProvider theme={overlayTheme ?? systemTheme}>
-          <Snackbar request={snackbar} runAction={overlays.runAction} onDismiss={() => setSnackbar(null)} />
+          <Snackbar
+            request={snackbar}
+            bottomInset={Math.max(0, ...snackbarInsets.map(({ height }) => height))}
+            runAction={overlays.runAction}
+            onDismiss={() => setSnackbar(null)}
+          />
         </ThemeProvider>
       )}
     </OverlayContext>

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SnackbarInset } from './snackbar-inset';
 import { createThemedStyles, SPACING } from './theme';
 
 type ScreenProps = {
@@ -39,6 +40,7 @@ export function Screen({ header, footer, scrollable = true, children }: ScreenPr
           <View onLayout={handleFooterLayout} style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
             {footer}
           </View>
+          <SnackbarInset height={footerHeight} />
         </KeyboardStickyView>
       ) : null}
     </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { TabList } from './tab-list';
 import { Text } from './text';
 import { COMPACT_MAX_FONT_SCALE, createThemedStyles, MIN_TOUCH_SIZE, RADII } from './theme';
 import { Touchable } from './touchable';
@@ -13,7 +14,7 @@ type SegmentedControlProps<Value> = {
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.track}>
+    <TabList style={styles.track}>
       {props.options.map(({ value, label }) => {
         const isSelected = value === props.value;
         return (
@@ -37,7 +38,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

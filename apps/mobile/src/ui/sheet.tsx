@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -15,6 +15,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOverlays } from './overlay-context';
 import { SheetScrollView } from './sheet-scroll-view';
+import { SnackbarInset } from './snackbar-inset';
 import { Text } from './text';
 import { createThemedStyles, RADII, SPACING } from './theme';
 
@@ -51,6 +52,8 @@ export function Sheet(props: SheetProps): ReactElement | null {
 function SheetSurface({ title, header, onClose, footer, fullHeight, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomPadding = Math.max(insets.bottom, SPACING.lg);
+  const [footerHeight, setFooterHeight] = useState(0);
   const { registerModal } = useOverlays();
   const handleBackPress = useEffectEvent(onClose);
   const closeGesture = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
@@ -90,11 +93,7 @@ function SheetSurface({ title, header, onClose, footer, fullHeight, children }: 
           style={fullHeight ? styles.fullHeight : styles.contentHeight}
         >
           <Animated.View
-            style={[
-              styles.surface,
-              openingStyle,
-              fullHeight ? styles.fullHeight : { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
-            ]}
+            style={[styles.surface, openingStyle, fullHeight ? styles.fullHeight : { paddingBottom: bottomPadding }]}
           >
             <GestureDetector gesture={closeGesture}>
               <View collapsable={false} style={styles.header}>
@@ -107,7 +106,15 @@ function SheetSurface({ title, header, onClose, footer, fullHeight, children }: 
               </View>
             </GestureDetector>
             {fullHeight ? children : <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>}
-            {footer !== undefined && <View style={[styles.content, styles.footer]}>{footer}</View>}
+            {footer !== undefined && (
+              <View
+                onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+                style={[styles.content, styles.footer]}
+              >
+                {footer}
+                <SnackbarInset height={bottomPadding + footerHeight} />
+              </View>
+            )}
           </Animated.View>
         </Animated.View>
       </KeyboardAvoidingView>

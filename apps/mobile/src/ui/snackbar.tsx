@@ -9,12 +9,16 @@ import { Touchable } from './touchable';
 
 const DURATION_MS = 4_000;
 const DURATION_WITH_ACTION_MS = 8_000;
-/** Keeps the snackbar above the tab bar, the floating button and a footer of two rows. */
-const BOTTOM_OFFSET = 140;
 
-type SnackbarProps = { request: SnackbarRequest; runAction: (action: () => unknown) => void; onDismiss: () => void };
+type SnackbarProps = {
+  request: SnackbarRequest;
+  /** The height of the controls at the bottom of the window, which stay uncovered. */
+  bottomInset: number;
+  runAction: (action: () => unknown) => void;
+  onDismiss: () => void;
+};
 
-export function Snackbar({ request, runAction, onDismiss }: SnackbarProps): ReactElement {
+export function Snackbar({ request, bottomInset, runAction, onDismiss }: SnackbarProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { message, action } = request;
@@ -26,8 +30,8 @@ export function Snackbar({ request, runAction, onDismiss }: SnackbarProps): Reac
 
   return (
     <KeyboardStickyView
-      offset={{ opened: BOTTOM_OFFSET / 2 }}
-      style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      offset={{ opened: insets.bottom }}
+      style={[styles.position, { bottom: Math.max(bottomInset, insets.bottom) + SPACING.md }]}
     >
       <Animated.View entering={FadeInDown.duration(160)} style={styles.snackbar}>
         <Text color="inverseOnSurface" style={styles.message}>

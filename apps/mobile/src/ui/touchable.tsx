@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useAppTheme } from './theme';
+import { usePressGuard } from './use-press-guard';
 
 type TouchableProps = AccessibilityProps & {
   children: ReactNode;
@@ -14,6 +15,7 @@ type TouchableProps = AccessibilityProps & {
 /** A button with the platform's press feedback: a ripple on Android and a highlight on iOS. */
 export function Touchable({ children, onPress, role = 'button', ...props }: TouchableProps): ReactElement {
   const { pressed } = useAppTheme().colors;
+  const handlePress = usePressGuard(() => onPress());
   return (
     <TouchableRipple
       {...props}
@@ -21,7 +23,7 @@ export function Touchable({ children, onPress, role = 'button', ...props }: Touc
       borderless
       rippleColor={pressed}
       underlayColor={pressed}
-      onPress={() => onPress()}
+      onPress={handlePress}
     >
       <>{children}</>
     </TouchableRipple>
