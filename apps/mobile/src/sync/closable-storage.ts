@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../adapters/core/core-adapters';
 
-export type ClosableStorage = KeyValueStorage & { closeStorage(): void };
+type ClosableStorage = KeyValueStorage & { closeStorage(): void };
 
 /** Refuses writes once closed, so a response that arrives after sign-out cannot store the erased replica again. */
 export function createClosableStorage(storage: KeyValueStorage): ClosableStorage {

@@ -1,12 +1,10 @@
-import { getChangedRowId, type RowChange } from '@tutor/domain';
 import type { Clock } from '../adapters/core/core-adapters';
 import type { MutationDefinition, PendingMutation } from './mutation';
 import { computeChanges } from './mutation-changes';
 import type { MutationQueue } from './mutation-queue';
+import { summarizeChanges } from './mutation-summary';
 import { appendMutations, removeMutation, removeNotice } from './queue-transitions';
 import type { Replica } from './replica';
-
-const MAX_PREVIEW_CHANGE_COUNT = 3;
 
 export type MutationWriter = {
   /** Resolves once the entry is on disk and visible. Rejects with a `DomainError` when a rule refuses the input. */
@@ -70,28 +68,6 @@ export function createMutationWriter(options: MutationWriterOptions): MutationWr
     discardMutation: (id) => queue.updateState((state) => removeMutation(state, id)),
     dismissNotice: (id) => queue.updateState((state) => removeNotice(state, id)),
   };
-}
-
-function summarizeChanges(
-  changes: readonly RowChange[],
-  replica: Replica,
-): Pick<PendingMutation, 'createdRowIds' | 'editedRowIds' | 'preview'> {
-  const edits = changes.filter((change) => change.type !== 'update' || !change.isSideEffect);
-  return {
-    createdRowIds: changes.flatMap((change) => (change.type === 'insert' ? [change.row.id] : [])),
-    editedRowIds: edits.map(getChangedRowId),
-    preview: createPreview(edits, replica),
-  };
-}
-
-/** Leaves out the rows that an insert replaces and the child rows that are deleted before their parent. */
-function createPreview(edits: readonly RowChange[], replica: Replica): PendingMutation['preview'] {
-  const mainEdit = edits.find(({ type }) => type === 'insert') ?? edits.at(-1);
-  const mainEdits = edits.filter(({ type, table }) => type === mainEdit?.type && table === mainEdit.table);
-  const changes = mainEdits
-    .slice(0, MAX_PREVIEW_CHANGE_COUNT)
-    .map((change) => ({ ...change, previousRow: replica.findRow(change.table, getChangedRowId(change)) }));
-  return { changes, changeCount: mainEdits.length };
 }
 
 function confirmOverlaps(input: unknown, sessionIds: readonly string[]): object {

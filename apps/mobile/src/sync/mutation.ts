@@ -34,6 +34,8 @@ export type PendingMutation = {
   editedRowIds: string[];
   /** The first changes as they were when the user saved, for showing the edit's content. */
   preview: { changes: PreviewChange[]; changeCount: number };
+  /** What the user saw in each updated field before the edit. A stored entry may lack it. */
+  previousFieldsByRowId?: Record<string, Record<string, unknown>>;
   serverErrorCount: number;
   /** The version at which the server committed the entry. It stays queued until the stored replica reaches it. */
   confirmedVersion: number | null;

@@ -1,4 +1,4 @@
-import type { ErrorBody, WriteResponse } from '@tutor/domain';
+import { getChangedFields, type ErrorBody, type OverwrittenEdit, type WriteResponse } from '@tutor/domain';
 import type { PendingMutation, QueueState } from './mutation';
 
 const UUID_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
@@ -30,10 +30,18 @@ export function updateMutation(state: QueueState, id: string, fields: Partial<Pe
   return { ...state, pendingMutations };
 }
 
+/** The server detects a conflict per row. A value that the user saw when editing is not another device's change. */
+function omitSeenValues(edits: readonly OverwrittenEdit[], mutation: PendingMutation): OverwrittenEdit[] {
+  return edits.flatMap((edit) => {
+    const overwrittenFields = getChangedFields(mutation.previousFieldsByRowId?.[edit.id] ?? {}, edit.overwrittenFields);
+    return Object.keys(overwrittenFields).length > 0 ? [{ ...edit, overwrittenFields }] : [];
+  });
+}
+
 export function confirmMutation(state: QueueState, mutation: PendingMutation, response: WriteResponse): QueueState {
-  const { version, overwrittenEdits } = response;
-  const nextState = updateMutation(state, mutation.id, { confirmedVersion: version });
-  if (!overwrittenEdits) return nextState;
+  const nextState = updateMutation(state, mutation.id, { confirmedVersion: response.version });
+  const overwrittenEdits = omitSeenValues(response.overwrittenEdits ?? [], mutation);
+  if (overwrittenEdits.length === 0) return nextState;
   return {
     ...nextState,
     notices: [

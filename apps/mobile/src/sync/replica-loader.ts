@@ -18,7 +18,7 @@ const SCHEDULE_TABLES: readonly TableName[] = [
 ];
 const REMAINING_TABLES = TABLE_NAMES.filter((table) => !SCHEDULE_TABLES.includes(table));
 
-export type ReplicaLoaderOptions = {
+type ReplicaLoaderOptions = {
   cache: ReplicaCache;
   view: ReplicaView;
   queue: MutationQueue;

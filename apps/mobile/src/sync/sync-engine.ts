@@ -2,7 +2,8 @@ import type { Professional } from '@tutor/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CoreAdapters } from '../adapters/core/core-adapters';
 import type { AccountClient } from '../api/account-client';
-import { hasErrorCode, NetworkError } from '../api/errors';
+import { ApiError, hasErrorCode, NetworkError } from '../api/errors';
+import { createClosableClient } from './closable-client';
 import { createClosableStorage } from './closable-storage';
 import type { MutationDefinition, PendingMutation, QueueState } from './mutation';
 import { createOverlay } from './mutation-changes';
@@ -39,7 +40,7 @@ export type SyncEngine = MutationWriter &
     stopEngine(): void;
   };
 
-export type SyncEngineOptions = {
+type SyncEngineOptions = {
   adapters: Pick<CoreAdapters, 'apiUrl' | 'clock' | 'device' | 'network' | 'storage'>;
   client: AccountClient;
   clientId: string;
@@ -51,7 +52,8 @@ export type SyncEngineOptions = {
 
 /** Restores one account's replica and queue, then keeps them in sync. Each cycle sends the queue and pulls. */
 export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
-  const { adapters, client, clientId, professionalId, definitions, getTimeZone, onProfessional } = options;
+  const { adapters, clientId, professionalId, definitions, getTimeZone, onProfessional } = options;
+  const client = createClosableClient(options.client);
   const storage = createClosableStorage(adapters.storage);
   const cache = new ReplicaCache(storage, professionalId);
   const view = new ReplicaView();
@@ -118,9 +120,11 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
 
   function reportFailure(error: unknown): void {
     const isUnreachable = error instanceof NetworkError || hasErrorCode(error, 'unavailable');
+    // A socket that loses its signal can stay open on the phone after the server has dropped it.
+    if (isUnreachable) socket.dropConnection();
     statusStore.setState(({ loadPhase, isOnline }) => ({
       loadPhase: loadPhase === 'restoring' ? 'firstSync' : loadPhase,
-      isOnline: isOnline && !isUnreachable,
+      isOnline: !isUnreachable && (isOnline || error instanceof ApiError),
       hasFailed: true,
     }));
   }
@@ -165,6 +169,7 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
       stopScheduling();
       unsubscribeFromConnection();
       socket.closeSocket();
+      client.closeClient();
       storage.closeStorage();
     },
   };

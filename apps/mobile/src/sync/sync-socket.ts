@@ -2,7 +2,12 @@ import { SOCKET_CLOSE_CODES, SOCKET_PATH, type ClientSocketMessage, type ServerS
 import type { Network } from '../adapters/core/core-adapters';
 import { getBackoffDelayMs } from './backoff';
 
-export type SyncSocket = { ensureConnection(accessToken: string): void; closeSocket(): void };
+type SyncSocket = {
+  ensureConnection(accessToken: string): void;
+  /** Closes the current connection, so that the next `ensureConnection` opens a new one. */
+  dropConnection(): void;
+  closeSocket(): void;
+};
 
 type SyncSocketOptions = {
   apiUrl: string;
@@ -20,13 +25,20 @@ export function createSyncSocket({ apiUrl, network, onVersion, requestSync }: Sy
 
   function handleClose({ code }: CloseEvent): void {
     socket = null;
-    if (isClosed) return;
     const isAccessRevoked = failureCount === 0 && Object.values<number>(SOCKET_CLOSE_CODES).includes(code);
     reconnectTimer = setTimeout(requestSync, isAccessRevoked ? 0 : getBackoffDelayMs(failureCount));
     failureCount += 1;
   }
 
+  function dropConnection(): void {
+    if (!socket) return;
+    socket.onclose = null;
+    socket.close();
+    socket = null;
+  }
+
   return {
+    dropConnection,
     ensureConnection(accessToken) {
       if (socket || isClosed) return;
       clearTimeout(reconnectTimer);
@@ -43,7 +55,7 @@ export function createSyncSocket({ apiUrl, network, onVersion, requestSync }: Sy
     closeSocket() {
       isClosed = true;
       clearTimeout(reconnectTimer);
-      socket?.close();
+      dropConnection();
     },
   };
 }

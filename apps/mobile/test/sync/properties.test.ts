@@ -1,7 +1,7 @@
 import { compareStrings } from '@tutor/domain';
 import fc from 'fast-check';
 import { fetchRows } from '../../../server/test/factories';
-import { setUpSyncServer } from './headless-phone';
+import { setUpSyncServer } from './set-up-sync-server';
 import { createOperationsArbitrary, runSimulation } from './simulation';
 
 const OPERATIONS_PER_RUN = 100;

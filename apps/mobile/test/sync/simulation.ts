@@ -11,6 +11,7 @@ import {
 } from '../../src/features/sessions/mutations';
 import { createStudentMutation, updateStudentMutation } from '../../src/features/students/mutations';
 import { startHeadlessPhone } from './headless-phone';
+import { deliverRequest, dropRequest, dropResponse, duplicateRequest } from './network-behaviours';
 
 const PACKAGE_TERMS = {
   name: 'Pack',
@@ -30,47 +31,42 @@ const STATUS_INPUTS = [
   { status: 'scheduled' },
 ];
 
-const NETWORK_BEHAVIOURS = {
-  deliver: (sendRequest) => sendRequest(),
-  dropRequest: () => Promise.reject(new Error('Request lost')),
-  dropResponse: (sendRequest) => sendRequest().then(() => Promise.reject(new Error('Response lost'))),
-  duplicateRequest: async (sendRequest) => (await Promise.all([sendRequest(), sendRequest()]))[1],
-};
+const NETWORK_BEHAVIOURS = [deliverRequest, dropRequest, dropResponse, duplicateRequest];
 
 const selectItem = (items, choice) => items[choice % items.length];
 const selectRow = (phone, table, choice) => selectItem(phone.listRows(table), choice);
 // Starts are 30 minutes apart and sessions last 60, so the two phones often book overlaps.
 const selectStart = (choice) => addMinutes(TEST_NOW, (choice % 60) * 30);
 
-/** Each returns the mutation and input of one edit. `first` and `second` are random integers. */
+/** Each returns the mutation and input of one edit. `firstChoice` and `secondChoice` are random integers. */
 const EDITS = {
-  createStudent: (_phone, first) => [createStudentMutation, { id: randomUUID(), name: `Student ${first}` }],
-  updateStudent: (phone, first, second) => [
+  createStudent: (_phone, firstChoice) => [createStudentMutation, { id: randomUUID(), name: `Student ${firstChoice}` }],
+  updateStudent: (phone, firstChoice, secondChoice) => [
     updateStudentMutation,
-    { id: selectRow(phone, 'students', first).id, notes: `Note ${second}` },
+    { id: selectRow(phone, 'students', firstChoice).id, notes: `Note ${secondChoice}` },
   ],
-  createPackage: (phone, first) => [
+  createPackage: (phone, firstChoice) => [
     createPackageMutation,
-    { ...PACKAGE_TERMS, id: randomUUID(), studentId: selectRow(phone, 'students', first).id },
+    { ...PACKAGE_TERMS, id: randomUUID(), studentId: selectRow(phone, 'students', firstChoice).id },
   ],
-  createSession(phone, first, second) {
-    const { id: packageId, studentId } = selectRow(phone, 'packages', first);
+  createSession(phone, firstChoice, secondChoice) {
+    const { id: packageId, studentId } = selectRow(phone, 'packages', firstChoice);
     return [
       createSessionMutation,
-      { id: randomUUID(), studentId, packageId, startsAt: selectStart(second), durationMin: 60, type: 'Lesson' },
+      { id: randomUUID(), studentId, packageId, startsAt: selectStart(secondChoice), durationMin: 60, type: 'Lesson' },
     ];
   },
-  moveSession: (phone, first, second) => [
+  moveSession: (phone, firstChoice, secondChoice) => [
     updateSessionMutation,
-    { id: selectRow(phone, 'sessions', first)?.id, startsAt: selectStart(second) },
+    { id: selectRow(phone, 'sessions', firstChoice)?.id, startsAt: selectStart(secondChoice) },
   ],
-  relinkSession(phone, first, second) {
-    const { id: packageId, studentId } = selectRow(phone, 'packages', second);
-    return [updateSessionMutation, { id: selectRow(phone, 'sessions', first)?.id, studentId, packageId }];
+  relinkSession(phone, firstChoice, secondChoice) {
+    const { id: packageId, studentId } = selectRow(phone, 'packages', secondChoice);
+    return [updateSessionMutation, { id: selectRow(phone, 'sessions', firstChoice)?.id, studentId, packageId }];
   },
-  setStatus: (phone, first, second) => [
+  setStatus: (phone, firstChoice, secondChoice) => [
     setSessionStatusMutation,
-    { id: selectRow(phone, 'sessions', first)?.id, ...selectItem(STATUS_INPUTS, second) },
+    { id: selectRow(phone, 'sessions', firstChoice)?.id, ...selectItem(STATUS_INPUTS, secondChoice) },
   ],
 };
 
@@ -80,8 +76,8 @@ const EVENTS = {
   setConnection: (phone, choice) => phone.network.setConnected(choice % 2 === 0),
   skewClock: (phone, choice) => phone.clock.setNow(addMinutes(TEST_NOW, (choice % 600) - 400)),
   setNetworkFaults(phone, choice) {
-    const behaviours = fc.sample(fc.constantFrom(...Object.values(NETWORK_BEHAVIOURS)), { seed: choice, numRuns: 6 });
-    phone.network.interceptRequest = (sendRequest) => (behaviours.pop() ?? NETWORK_BEHAVIOURS.deliver)(sendRequest);
+    const behaviours = fc.sample(fc.constantFrom(...NETWORK_BEHAVIOURS), { seed: choice, numRuns: 6 });
+    phone.network.interceptRequest = (sendRequest) => (behaviours.pop() ?? deliverRequest)(sendRequest);
   },
   setStorageFaults(phone, choice) {
     const failures = fc.sample(fc.boolean(), { seed: choice, numRuns: 6 });
@@ -105,18 +101,23 @@ export function createOperationsArbitrary(operationCount) {
   const operation = fc.record({
     name: fc.constantFrom(...OPERATION_NAMES),
     phoneIndex: fc.nat(1),
-    first: fc.nat(10_000),
-    second: fc.nat(10_000),
+    firstChoice: fc.nat(10_000),
+    secondChoice: fc.nat(10_000),
   });
   return fc.array(operation, { minLength: operationCount, maxLength: operationCount });
 }
 
 /** Runs one operation. Returns the ids of the queue entries that it saved. */
-async function runOperation(phone, { name, first, second }) {
+async function runOperation(phone, { name, firstChoice, secondChoice }) {
   const generatedIds = [];
-  phone.device.generateId = () => generatedIds[generatedIds.push(randomUUID()) - 1];
+  phone.device.generateId = () => {
+    generatedIds.push(randomUUID());
+    return generatedIds.at(-1);
+  };
   try {
-    await (EDITS[name] ? phone.enqueueMutation(...EDITS[name](phone, first, second)) : EVENTS[name](phone, first));
+    await (EDITS[name]
+      ? phone.enqueueMutation(...EDITS[name](phone, firstChoice, secondChoice))
+      : EVENTS[name](phone, firstChoice));
     return generatedIds;
   } catch (error) {
     // The user sees either error in the form, so the edit does not count as saved.
@@ -136,7 +137,7 @@ export async function runSimulation(client, operations) {
 
     for (const phone of [...phones, ...phones]) {
       phone.storage.shouldFailWrite = () => false;
-      phone.network.interceptRequest = NETWORK_BEHAVIOURS.deliver;
+      phone.network.interceptRequest = deliverRequest;
       phone.network.setConnected(true);
       await phone.getEngine().runSync();
     }

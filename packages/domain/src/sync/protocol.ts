@@ -12,7 +12,7 @@ export type PullResponse = {
   deletions: RowReference[];
 };
 
-/** Another client's earlier edit that a write replaced. `overwrittenFields` holds the replaced values. */
+/** A row that another client had also edited. `overwrittenFields` holds the previous value of each written field. */
 export type OverwrittenEdit = RowReference & { overwrittenFields: Record<string, unknown> };
 
 export type WriteResponse = { version: number; overwrittenEdits?: OverwrittenEdit[] };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { setUpSyncServer, startHeadlessPhone } from '../../../test/sync/headless-phone';
+import { startHeadlessPhone } from '../../../test/sync/headless-phone';
+import { setUpSyncServer } from '../../../test/sync/set-up-sync-server';
 import { MUTATION_DEFINITIONS } from '../mutation-definitions';
 import { describeChange } from './describe-change';
 
