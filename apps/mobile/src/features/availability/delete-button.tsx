@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { closeScreen, IconButton, useOverlays } from '../../ui';
 
 type DeleteButtonProps = { label: string; form: { reset(): void }; onDelete: () => Promise<void> };
@@ -7,11 +7,20 @@ type DeleteButtonProps = { label: string; form: { reset(): void }; onDelete: () 
 /** Deletes what the editor shows and closes the editor. */
 export function DeleteButton({ label, form, onDelete }: DeleteButtonProps): ReactElement {
   const { runAction } = useOverlays();
+  // A second tap would fail on the deleted row, and its error would replace the snackbar with Undo.
+  const hasStartedRef = useRef(false);
 
   async function deleteAndClose(): Promise<void> {
+    if (hasStartedRef.current) return;
+    hasStartedRef.current = true;
     // A changed form would ask whether to discard the changes to a deleted row.
     form.reset();
-    await onDelete();
+    try {
+      await onDelete();
+    } catch (error) {
+      hasStartedRef.current = false;
+      throw error;
+    }
     closeScreen();
   }
 

@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSlot } from '../../../../server/test/availability-factories';
 import { fetchRows } from '../../../../server/test/factories';
 import { setUpApp } from '../../../test/set-up-app';
-import { pickDateOrTime, pressButton, pressControl } from '../../../test/user-actions';
+import { pickDateOrTime, pressButton, pressControl, runUserAction } from '../../../test/user-actions';
 
 const app = setUpApp();
 
@@ -77,6 +77,19 @@ test('Undo restores deleted hours', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByRole('button', { name: 'Monday, 9 AM–12 PM' })).toBeOnTheScreen();
+});
+
+test('a double tap on Delete still offers Undo', async () => {
+  await openWithMondayMorning();
+  await pressButton('Monday, 9 AM–12 PM');
+  const deleteButton = await screen.findByRole('button', { name: 'Delete hours' });
+
+  await runUserAction(() => {
+    fireEvent.press(deleteButton);
+    fireEvent.press(deleteButton);
+  });
+
+  expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
 });
 
 test('hours rejected for an overlap can be corrected', async () => {

@@ -51,5 +51,15 @@ export const scenes = [
     phoneOptions: {},
     prepare: (phone) => phone.openPath('/availability/time-off/unknown/edit'),
   },
+  {
+    name: 'time-off-field-errors',
+    phoneOptions: {},
+    async prepare(phone) {
+      await phone.openPath('/availability/time-off/new');
+      await phone.pressButton(/^Last day,/);
+      await phone.page.getByLabel('Choose date').fill('2027-01-11');
+      await phone.pressButton('Done');
+    },
+  },
   { name: 'time-off-editor-hours', prepare: (phone) => openTimeOffEditor(phone, /Fri, Jan 15/) },
 ];
