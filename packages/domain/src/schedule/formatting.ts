@@ -55,7 +55,7 @@ function formatUpcomingDate(date: LocalDate, today: LocalDate): string {
   return countDaysBetween(today, date) < DAYS_PER_WEEK ? formatDayName(date, today) : formatMonthDay(date, today);
 }
 
-function isWithinOneDay(date: LocalDate, today: LocalDate): boolean {
+export function isWithinOneDay(date: LocalDate, today: LocalDate): boolean {
   return Math.abs(countDaysBetween(today, date)) <= 1;
 }
 

@@ -2,7 +2,18 @@ import * as domain from '@tutor/domain';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner, Button, ChoiceChip, Column, Row, RowContainer, RowGroup, Sheet, Text } from '../../ui';
+import {
+  Banner,
+  Button,
+  ChoiceChip,
+  Column,
+  COMPACT_MAX_FONT_SCALE,
+  Row,
+  RowContainer,
+  RowGroup,
+  Sheet,
+  Text,
+} from '../../ui';
 import { useDisplay, useReplica } from '../../workspace';
 import { planOccurrences, type SeriesRequest } from './series-conflicts';
 import { formatSeriesDates } from './series-text';
@@ -23,7 +34,23 @@ export function SeriesPreviewSheet({ request, onConfirm, onClose }: SeriesPrevie
   const bookedDates = bookedOccurrences.map(({ startsAt }) => domain.getLocalDate(startsAt, timeZone));
   const skippedCount = occurrences.length - bookedOccurrences.length;
   const replacesSkippedDates = bookedOccurrences.length === request.schedule.maxSessionCount;
+  const title = `Conflicts on ${domain.formatCount(conflictStarts.length, 'date')}`;
 
+  const header = (
+    <Row>
+      <Column grow>
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {title}
+        </Text>
+        <Text variant="secondary" color="onSurfaceVariant" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {replacesSkippedDates ? 'Skipped sessions move to the end' : "Skipped sessions aren't booked"}
+        </Text>
+      </Column>
+      {skippedCount > 1 && (
+        <Button compact variant="text" label="Keep all" onPress={() => setKeptStarts(conflictStarts)} />
+      )}
+    </Row>
+  );
   const footer = (
     <>
       <Banner icon={CalendarRange} title={formatSeriesDates(bookedDates, today)} />
@@ -35,15 +62,7 @@ export function SeriesPreviewSheet({ request, onConfirm, onClose }: SeriesPrevie
     </>
   );
   return (
-    <Sheet title={`Check ${domain.formatCount(conflictStarts.length, 'date')}`} footer={footer} onClose={onClose}>
-      <Row wrap gap="none" justify="space-between">
-        <Text color="onSurfaceVariant" style={styles.shrink}>
-          {replacesSkippedDates ? 'Skipped ones go to the end.' : "A skipped date isn't booked."}
-        </Text>
-        {skippedCount > 1 && (
-          <Button compact variant="text" label="Keep all" onPress={() => setKeptStarts(conflictStarts)} />
-        )}
-      </Row>
+    <Sheet title={title} header={header} footer={footer} onClose={onClose}>
       <RowGroup>
         {occurrences.map(
           ({ startsAt, conflict, isSkipped }) =>

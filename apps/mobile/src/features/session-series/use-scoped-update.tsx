@@ -3,7 +3,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { ListRow, RowGroup, Sheet } from '../../ui';
-import { useDisplay, useRejectedInput, useReplica } from '../../workspace';
+import { useDisplay, useRejectedInput, useSyncEngine } from '../../workspace';
 import { updateSessionMutation } from '../sessions/mutations';
 import { useOverlapPrompt } from '../sessions/use-overlap-prompt';
 import { updateSeriesMutation } from './mutations';
@@ -19,7 +19,7 @@ type ScopedUpdate = {
 
 /** Saves an edit of `session`. In a series it first asks whether the following sessions change too. */
 export function useScopedUpdate(session: Session): ScopedUpdate {
-  const replica = useReplica();
+  const { replicaStore } = useSyncEngine();
   const { timeZone } = useDisplay();
   const enqueueWithOverlapPrompt = useOverlapPrompt();
   const isRejectedSessionEdit = useRejectedInput(updateSessionMutation) !== undefined;
@@ -36,7 +36,7 @@ export function useScopedUpdate(session: Session): ScopedUpdate {
 
   async function updateSession(input: UpdateSessionInput): Promise<boolean> {
     const { id, seriesId } = session;
-    const followingSessions = listFollowingSessions(replica, session);
+    const followingSessions = listFollowingSessions(replicaStore.getState().replica, session);
     const seriesInput = buildSeriesUpdate({ session, followingSessions, input, timeZone });
     const scope = await chooseScope(input, seriesInput.occurrences.length);
     if (!scope) return false;

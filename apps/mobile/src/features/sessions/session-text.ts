@@ -1,10 +1,10 @@
 import {
-  countDaysBetween,
   formatIntervalTimes,
   formatRelativeDate,
   formatWeekdayDate,
   getLocalDate,
   getSessionInterval,
+  isWithinOneDay,
   type DisplayContext,
   type Session,
   type SessionTiming,
@@ -15,8 +15,7 @@ import type { Replica } from '../../sync/replica';
 export function formatSessionTiming(timing: SessionTiming, display: DisplayContext): string {
   const { today, timeZone } = display;
   const date = getLocalDate(timing.startsAt, timeZone);
-  const isWithinOneDay = Math.abs(countDaysBetween(today, date)) <= 1;
-  const dateText = isWithinOneDay ? formatRelativeDate(date, today) : formatWeekdayDate(date, today);
+  const dateText = isWithinOneDay(date, today) ? formatRelativeDate(date, today) : formatWeekdayDate(date, today);
   return `${dateText}, ${formatIntervalTimes(getSessionInterval(timing), display)}`;
 }
 

@@ -1,6 +1,5 @@
 import { formatWeekdayDate, getLocalDate, type Session } from '@tutor/domain';
 import { useState, type ReactElement } from 'react';
-import { useAdapters } from '../../adapters/adapters-context';
 import { useOverlays } from '../../ui';
 import { useDisplay } from '../../workspace';
 import { SessionCompletionSheet } from './completion/session-completion-sheet';
@@ -13,7 +12,6 @@ type SessionCompletion = {
 };
 
 export function useSessionCompletion(): SessionCompletion {
-  const { device } = useAdapters();
   const { today, timeZone } = useDisplay();
   const { requestConfirmation, runAction } = useOverlays();
   const { saveStatus } = useSessionStatus();
@@ -34,7 +32,6 @@ export function useSessionCompletion(): SessionCompletion {
     if (!(await confirmEarlyCompletion(session))) return;
     const change = await saveStatus(session, { status: 'completed' });
     if (!change) return;
-    device.playSuccessHaptic();
     setCompletion({ ...change, sessionId: session.id });
   }
 

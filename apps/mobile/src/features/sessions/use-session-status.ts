@@ -1,4 +1,5 @@
 import { getStatusInput, type Session, type SessionStatus, type SessionStatusInput } from '@tutor/domain';
+import { useAdapters } from '../../adapters/adapters-context';
 import { useOverlays } from '../../ui';
 import { useSyncEngine } from '../../workspace';
 import { setSessionStatusMutation } from './mutations';
@@ -22,6 +23,7 @@ type SessionStatusActions = {
 };
 
 export function useSessionStatus(): SessionStatusActions {
+  const { device } = useAdapters();
   const enqueueWithOverlapPrompt = useOverlapPrompt();
   const { replicaStore } = useSyncEngine();
   const { runAction, showSnackbar } = useOverlays();
@@ -31,6 +33,7 @@ export function useSessionStatus(): SessionStatusActions {
     const confirmedOverlapIds = listOverlappedIds(replicaStore.getState().replica, [session]);
     const undoInput = { ...getStatusInput(session), id, confirmedOverlapIds };
     if (!(await enqueueWithOverlapPrompt(setSessionStatusMutation, { ...input, id }))) return null;
+    if (input.status === 'completed') device.playSuccessHaptic();
     return {
       message: describeStatusChange(session, replicaStore.getState().replica.getRow('sessions', id)),
       undoChange: () => enqueueWithOverlapPrompt(setSessionStatusMutation, undoInput),

@@ -4,7 +4,6 @@ import Check from 'lucide-react-native/icons/check';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAdapters } from '../../adapters/adapters-context';
 import { Avatar, Button, Card, Column, ListRow, Row, SPACING } from '../../ui';
 import { useDisplay, useReplica } from '../../workspace';
 import { useSessionStatus } from '../sessions/use-session-status';
@@ -18,7 +17,6 @@ type WrapUpCardProps = {
 export function WrapUpCard({ session, onCompleteWithoutCredit }: WrapUpCardProps): ReactElement {
   const replica = useReplica();
   const display = useDisplay();
-  const { device } = useAdapters();
   const { changeStatus } = useSessionStatus();
   const student = replica.getRow('students', session.studentId);
 
@@ -31,12 +29,8 @@ export function WrapUpCard({ session, onCompleteWithoutCredit }: WrapUpCardProps
   }
 
   function completeSession(): void {
-    if (needsPackageChoice()) {
-      onCompleteWithoutCredit(session);
-      return;
-    }
-    device.playSuccessHaptic();
-    changeStatus(session, { status: 'completed' });
+    if (needsPackageChoice()) onCompleteWithoutCredit(session);
+    else changeStatus(session, { status: 'completed' });
   }
 
   return (

@@ -24,6 +24,7 @@ export const scenes = [
   { ...createScene('session', 'Mia Torres'), isPopulated: true },
   { ...createScene('completion', 'Mia Torres', ['Mark completed']), isPopulated: true },
   createScene('completion-payment', 'Mia Torres', ['Mark completed', /^Record payment/]),
+  createScene('completion-payment-recorded', 'Mia Torres', ['Mark completed', /^Record payment/, 'Save payment']),
   {
     name: 'completion-last-credit',
     phoneOptions: {},
@@ -59,13 +60,6 @@ export const scenes = [
     },
   },
   createScene('cancel-completed', 'Noah Kim', ['Cancel session']),
-  {
-    name: 'cancel-several-sessions',
-    async prepare(phone) {
-      await phone.openPath('/');
-      await phone.pressButton('Cancel this day');
-    },
-  },
   {
     name: 'session-offline-long-text',
     phoneOptions: {},

@@ -1,5 +1,6 @@
 import { getDemoStudentId } from '../../../../server/dev/demo/demo-students';
 import { openDemoSession } from '../demo-sessions';
+import { failStorageWrites } from '../fail-storage-writes';
 
 const OVERLAPPING_START = '2027-01-12T19:30:00.000Z';
 
@@ -47,6 +48,23 @@ export const scenes = [
       await selectChip(phone, 'Other');
       await phone.page.getByLabel('Minutes', { exact: true }).fill('300');
       await phone.pressButton('Done');
+    },
+  },
+  {
+    name: 'editor-save-failed',
+    async prepare(phone) {
+      await openEditor(phone, '2027-01-12T20:00:00.000Z');
+      await selectChip(phone, '45 minutes');
+      await failStorageWrites(phone.page);
+      await phone.pressButton('Save session');
+    },
+  },
+  {
+    name: 'editor-discard',
+    async prepare(phone) {
+      await openEditor(phone);
+      await selectChip(phone, '45 minutes');
+      await phone.pressButton('Close');
     },
   },
   createScene('editor-type', /^Type/),

@@ -1,7 +1,8 @@
 import { getPackageStatus, type LocalDate, type PackageStatus, type Session, type SessionPackage } from '@tutor/domain';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Button, Column, COMPACT_MAX_FONT_SCALE, IconBadge, Row, Text } from '../../../ui';
+import { StyleSheet } from 'react-native';
+import { Button, Column, COMPACT_MAX_FONT_SCALE, IconBadge, Row, SPACING, Text } from '../../../ui';
 import { useDisplay } from '../../../workspace';
 
 const UNUSABLE_REASONS: Record<PackageStatus, string> = {
@@ -18,8 +19,8 @@ export function CompletionHeader({ session, sessionPackage, onUndo }: Completion
   const { today } = useDisplay();
   const lacksCredit = sessionPackage !== null && !session.creditUsed;
   return (
-    <Row gap="md">
-      <IconBadge icon={Check} size={48} />
+    <Row gap="md" style={styles.header}>
+      <IconBadge icon={Check} size={44} />
       <Column grow>
         <Text role="heading" variant="heading" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           Session completed
@@ -42,3 +43,6 @@ function describeCredit(session: Session, sessionPackage: SessionPackage | null,
   if (session.creditUsed) return `1 credit used from ${sessionPackage.name}`;
   return `No credit used: ${sessionPackage.name} ${UNUSABLE_REASONS[getPackageStatus(sessionPackage, today)]}`;
 }
+
+// The margin cancels the button's padding, which aligns its label with the content below.
+const styles = StyleSheet.create({ header: { marginRight: -SPACING.md } });

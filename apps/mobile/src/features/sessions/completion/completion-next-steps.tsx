@@ -35,6 +35,14 @@ export function CompletionNextSteps(props: CompletionNextStepsProps): ReactEleme
   const [nextPackage] = domain.listActivePackages(otherPackages, today);
   const newPackagePath = `/packages/new?studentId=${studentId}${creditUsed ? '' : `&sessionId=${id}`}`;
 
+  // Not a component, because `RowGroup` draws a divider for an element that renders nothing.
+  function renderPaymentRow(label: string, billedPackage: domain.SessionPackage): ReactElement | null {
+    const amountDue = getPackageAmountDue(replica, billedPackage);
+    if (!domain.isPositivePrice(amountDue)) return null;
+    const value = `${domain.formatMoney(amountDue, billedPackage.currency)} due`;
+    return <ValueRow icon={Wallet} label={label} value={value} onPress={() => onRecordPayment(billedPackage.id)} />;
+  }
+
   return (
     <RowGroup>
       {offeredPackages.map((offeredPackage) => (
@@ -48,12 +56,8 @@ export function CompletionNextSteps(props: CompletionNextStepsProps): ReactEleme
         />
       ))}
       <NextSessionRow session={session} onClose={onClose} />
-      {sessionPackage && (
-        <PaymentRow label="Record payment" sessionPackage={sessionPackage} onPress={onRecordPayment} />
-      )}
-      {creditUsed && nextPackage && (
-        <PaymentRow label="Next package" sessionPackage={nextPackage} onPress={onRecordPayment} />
-      )}
+      {sessionPackage && renderPaymentRow('Record payment', sessionPackage)}
+      {creditUsed && nextPackage && renderPaymentRow('Next package', nextPackage)}
       {sessionPackage && !nextPackage && (!creditUsed || domain.isRunningLow(sessionPackage)) && (
         <ValueRow
           icon={RefreshCw}
@@ -67,16 +71,6 @@ export function CompletionNextSteps(props: CompletionNextStepsProps): ReactEleme
       )}
     </RowGroup>
   );
-}
-
-type PaymentRowProps = { label: string; sessionPackage: domain.SessionPackage; onPress: (packageId: string) => void };
-
-/** Renders nothing when nothing is due. */
-function PaymentRow({ label, sessionPackage, onPress }: PaymentRowProps): ReactElement | null {
-  const amountDue = getPackageAmountDue(useReplica(), sessionPackage);
-  if (!domain.isPositivePrice(amountDue)) return null;
-  const value = `${domain.formatMoney(amountDue, sessionPackage.currency)} due`;
-  return <ValueRow icon={Wallet} label={label} value={value} onPress={() => onPress(sessionPackage.id)} />;
 }
 
 function NextSessionRow({ session, onClose }: Pick<CompletionNextStepsProps, 'session' | 'onClose'>): ReactElement {

@@ -1,11 +1,11 @@
 import { getRemainingCredits, type SessionPackage } from '@tutor/domain';
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
-import { Banner, Button, Column, CreditMeter, Row, Sheet, Text } from '../../../ui';
+import { Button, Column, CreditMeter, Row, Sheet, Text } from '../../../ui';
 import { useReplica } from '../../../workspace';
 import { PaymentSheet } from '../../payments/payment-sheet';
+import { RecordedPaymentRow } from '../../payments/recorded-payment-row';
 import { formatUsage } from '../../session-packages/package-text';
 import { countBookedSessions } from '../../session-packages/selectors';
 import { CompletionHeader } from './completion-header';
@@ -20,7 +20,7 @@ export function SessionCompletionSheet({
 }: SessionCompletionSheetProps): ReactElement | null {
   const replica = useReplica();
   const [paymentPackageId, setPaymentPackageId] = useState<string | null>(null);
-  const [paymentMessage, setPaymentMessage] = useState<string | null>(null);
+  const [recordedPaymentId, setRecordedPaymentId] = useState<string | null>(null);
   const session = replica.findRow('sessions', sessionId);
   if (session?.status !== 'completed') return null;
   const sessionPackage = replica.findRow('packages', session.packageId);
@@ -44,7 +44,7 @@ export function SessionCompletionSheet({
         onClose={onClose}
       >
         {sessionPackage && session.creditUsed && <CreditBalance sessionPackage={sessionPackage} />}
-        {paymentMessage !== null && <Banner icon={Wallet} tone="primary" title={paymentMessage} />}
+        <RecordedPaymentRow paymentId={recordedPaymentId} />
         <CompletionNextSteps
           session={session}
           sessionPackage={sessionPackage}
@@ -55,7 +55,7 @@ export function SessionCompletionSheet({
       {paymentPackageId !== null && (
         <PaymentSheet
           packageId={paymentPackageId}
-          onSaved={setPaymentMessage}
+          onSaved={setRecordedPaymentId}
           onClose={() => setPaymentPackageId(null)}
         />
       )}

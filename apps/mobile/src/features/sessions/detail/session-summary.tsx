@@ -7,7 +7,7 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useAdapters } from '../../../adapters/adapters-context';
-import { Column, Icon, ListRow, Row, RowContainer, RowGroup, Text, useOverlays, type IconSource } from '../../../ui';
+import { Icon, ListRow, Row, RowContainer, RowGroup, Text, useOverlays, type IconSource } from '../../../ui';
 import { useDisplay, useReplica } from '../../../workspace';
 import { findSeriesPattern, isNearSeriesEnd } from '../../session-series/selectors';
 import { formatFrequency } from '../../session-series/series-text';
@@ -18,7 +18,7 @@ import { SessionPackageRow } from './session-package-row';
 export function SessionSummary({ session }: { session: Session }): ReactElement {
   const replica = useReplica();
   const display = useDisplay();
-  const pattern = findSeriesPattern(replica, session.seriesId, display.timeZone);
+  const pattern = findSeriesPattern(replica, session, display.timeZone);
   const seriesText =
     pattern &&
     `${formatFrequency(pattern, display.firstWeekday)} until ${formatMonthDay(pattern.endDate, display.today)}`;
@@ -37,7 +37,7 @@ export function SessionSummary({ session }: { session: Session }): ReactElement 
           icon={Repeat}
           title={seriesText}
           actionLabel="Extend"
-          onPress={() => router.push(`/sessions/new?seriesId=${session.seriesId}`)}
+          onPress={() => router.push(`/sessions/new?seriesId=${session.seriesId}&studentId=${session.studentId}`)}
         />
       )}
       {session.location ? <LocationRow location={session.location} /> : null}
@@ -52,9 +52,14 @@ function LocationRow({ location }: { location: string }): ReactElement {
   const openUrl = (url: string): void => runAction(() => device.openUrl(url));
 
   if (isOnlineLocation(location)) {
-    const subtitle = location.replace(/^https?:\/\//i, '');
     return (
-      <ActionRow icon={Video} title="Online" subtitle={subtitle} actionLabel="Join" onPress={() => openUrl(location)} />
+      <ListRow
+        icon={Video}
+        title="Online"
+        subtitle={location.replace(/^https?:\/\//i, '')}
+        trailing={<ActionLabel label="Join" />}
+        onPress={() => openUrl(location)}
+      />
     );
   }
   return (
@@ -67,29 +72,28 @@ function LocationRow({ location }: { location: string }): ReactElement {
   );
 }
 
-type ActionRowProps = { icon: IconSource; title: string; subtitle?: string; actionLabel: string; onPress: () => void };
+type ActionRowProps = { icon: IconSource; title: string; actionLabel: string; onPress: () => void };
 
 /** `actionLabel` wraps below `title` when one line is too short for both. */
-function ActionRow({ icon, title, subtitle, actionLabel, onPress }: ActionRowProps): ReactElement {
+function ActionRow({ icon, title, actionLabel, onPress }: ActionRowProps): ReactElement {
   return (
     <RowContainer onPress={onPress}>
       <Icon icon={icon} />
-      <Column grow>
-        <Row wrap gap="xs" justify="space-between">
-          <Text variant="bodyStrong" style={styles.title}>
-            {title}
-          </Text>
-          <Text variant="label" color="primary">
-            {actionLabel}
-          </Text>
-        </Row>
-        {subtitle !== undefined && (
-          <Text variant="secondary" color="onSurfaceVariant" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        )}
-      </Column>
+      <Row grow wrap gap="xs" justify="space-between">
+        <Text variant="bodyStrong" style={styles.title}>
+          {title}
+        </Text>
+        <ActionLabel label={actionLabel} />
+      </Row>
     </RowContainer>
+  );
+}
+
+function ActionLabel({ label }: { label: string }): ReactElement {
+  return (
+    <Text variant="label" color="primary">
+      {label}
+    </Text>
   );
 }
 

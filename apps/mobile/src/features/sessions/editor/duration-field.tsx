@@ -2,6 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { isValidSessionDuration } from '@tutor/domain';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 import { FormTextField } from '../../../forms';
 import { Button, ChoiceChip, Row, Sheet } from '../../../ui';
@@ -32,13 +33,15 @@ export function DurationField({ durationMin, onChange }: DurationFieldProps): Re
   return (
     <Row wrap role="radiogroup" aria-label="Duration">
       <DurationChips durationsMin={COMMON_DURATIONS_MIN} durationMin={durationMin} onChange={onChange} />
-      <ChoiceChip
-        grow
-        label={isCustom ? `${durationMin} min` : 'Other'}
-        accessibilityLabel={isCustom ? `Other, ${durationMin} minutes` : 'Other'}
-        selected={isCustom}
-        onPress={() => setIsOpen(true)}
-      />
+      <View style={styles.cell}>
+        <ChoiceChip
+          grow
+          label={isCustom ? `${durationMin} min` : 'Other'}
+          accessibilityLabel={isCustom ? `Other, ${durationMin} minutes` : 'Other'}
+          selected={isCustom}
+          onPress={() => setIsOpen(true)}
+        />
+      </View>
       {isOpen && (
         <DurationSheet durationMin={durationMin} onChange={selectCustomDuration} onClose={() => setIsOpen(false)} />
       )}
@@ -48,14 +51,15 @@ export function DurationField({ durationMin, onChange }: DurationFieldProps): Re
 
 function DurationChips(props: DurationFieldProps & { durationsMin: readonly number[] }): ReactElement[] {
   return props.durationsMin.map((minutes) => (
-    <ChoiceChip
-      key={minutes}
-      grow
-      label={minutes === props.durationMin ? `${minutes} min` : String(minutes)}
-      accessibilityLabel={`${minutes} minutes`}
-      selected={minutes === props.durationMin}
-      onPress={() => props.onChange(minutes)}
-    />
+    <View key={minutes} style={styles.cell}>
+      <ChoiceChip
+        grow
+        label={minutes === props.durationMin ? `${minutes} min` : String(minutes)}
+        accessibilityLabel={`${minutes} minutes`}
+        selected={minutes === props.durationMin}
+        onPress={() => props.onChange(minutes)}
+      />
+    </View>
   ));
 }
 
@@ -78,3 +82,6 @@ function DurationSheet({ durationMin, onChange, onClose }: DurationFieldProps & 
     </Sheet>
   );
 }
+
+// The minimum width stops the five chips from shifting when the selected one gains its unit.
+const styles = StyleSheet.create({ cell: { flexGrow: 1, minWidth: '17.5%' } });

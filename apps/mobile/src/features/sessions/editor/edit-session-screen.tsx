@@ -9,7 +9,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { NotFoundScreen } from '../../../ui';
-import { useRejectedInput, useReplica } from '../../../workspace';
+import { useRejectedInput, useSyncEngine } from '../../../workspace';
 import { updateSeriesMutation } from '../../session-series/mutations';
 import { useScopedUpdate } from '../../session-series/use-scoped-update';
 import { updateSessionMutation } from '../mutations';
@@ -18,8 +18,9 @@ import { getSessionValues } from './session-values';
 
 export function EditSessionScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const { replicaStore } = useSyncEngine();
   // Changes are measured against the row as it was when the form opened, so untouched fields are never sent.
-  const [session] = useState(useReplica().findRow('sessions', id));
+  const [session] = useState(() => replicaStore.getState().replica.findRow('sessions', id));
   return session ? <SessionEditor session={session} /> : <NotFoundScreen subject="Session" />;
 }
 

@@ -14,7 +14,7 @@ function isValidInstant(text: string): boolean {
 
 export const newSessionParamsSchema = v.object({
   studentId: createParamSchema(v.string()),
-  /** Extends this series. */
+  /** Extends this series of `studentId`. */
   seriesId: createParamSchema(v.string()),
   date: createParamSchema(v.pipe(v.string(), v.check(isValidLocalDate))),
   startsAt: createParamSchema(v.pipe(v.string(), v.check(isValidInstant), v.transform(normalizeInstant))),

@@ -25,7 +25,7 @@ export function NewSessionScreen(): ReactElement {
   const rejectedSeries = useRejectedInput(createSeriesMutation);
   const findRejectedId = useRejectedSessionId();
   const generatedId = useNewRowId();
-  const [extendedPattern] = useState(() => findSeriesPattern(replica, seriesId, timeZone));
+  const [extendedPattern] = useState(() => findSeriesPattern(replica, { seriesId, studentId }, timeZone));
   const { bookSeries, previewSheet } = useSeriesBooking(extendedPattern?.templateSession.seriesId);
 
   function getPreset(): SessionPreset {

@@ -1,7 +1,7 @@
 import { getLocalDate, type Instant, type Session, type SessionDetails } from '@tutor/domain';
 import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { FormScreen } from '../../../forms';
 import { Banner, FieldError, RowGroup, Section } from '../../../ui';
@@ -37,7 +37,7 @@ export function SessionForm({ title, preset, editedSession, onSubmit, children }
   const { timeZone } = useDisplay();
   const { form, values, setValues, selectStudent, selectStart } = useSessionForm(preset);
   const { errors } = useFormState({ control: form.control });
-  const [savedStart, setSavedStart] = useState<Instant | null>(null);
+  const savedStartRef = useRef<Instant | null>(null);
   const { studentId, startsAt } = values;
 
   const date = getLocalDate(startsAt, timeZone);
@@ -49,9 +49,8 @@ export function SessionForm({ title, preset, editedSession, onSubmit, children }
 
   async function saveSession({ repeat, ...details }: SessionOutput): Promise<boolean> {
     if (seriesDraft?.errorMessage) return false;
-    const firstStart = await onSubmit(details, seriesDraft);
-    setSavedStart(firstStart);
-    return firstStart !== null;
+    savedStartRef.current = await onSubmit(details, seriesDraft);
+    return savedStartRef.current !== null;
   }
 
   return (
@@ -60,7 +59,7 @@ export function SessionForm({ title, preset, editedSession, onSubmit, children }
       submitLabel={dates.length > 1 ? `Save ${dates.length} sessions` : 'Save session'}
       form={form}
       onSubmit={saveSession}
-      onSaved={() => router.dismissTo(`/?date=${getLocalDate(savedStart ?? startsAt, timeZone)}`)}
+      onSaved={() => router.dismissTo(`/?date=${getLocalDate(savedStartRef.current ?? startsAt, timeZone)}`)}
     >
       {isCancelled && (
         <Banner icon={CalendarX} tone="warning" title="Cancelled." message="Changes here don't restore this session." />

@@ -27,17 +27,18 @@ export function useSessionForm({ date, ...presetValues }: SessionPreset): Sessio
   const { sessionTypes } = useAccount().professional;
   const { timeZone } = display;
 
-  function completeValues(chosen: Partial<SessionValues>): SessionValues {
-    const { studentId = '', repeat = null } = chosen;
+  function applyDefaults(explicitValues: Partial<SessionValues>): SessionValues {
+    const { studentId = '', repeat = null } = explicitValues;
     const defaults = getStudentDefaults(replica, studentId, sessionTypes);
-    const { durationMin = defaults.durationMin, type = defaults.type, location = defaults.location } = chosen;
-    const { startsAt = suggestStart({ replica, now, timeZone, durationMin }, date) } = chosen;
-    const { packageId = listBookablePackages(replica, { studentId, startsAt }, display)[0]?.id ?? null } = chosen;
+    const { durationMin = defaults.durationMin, type = defaults.type, location = defaults.location } = explicitValues;
+    const { startsAt = suggestStart({ replica, now, timeZone, durationMin }, date) } = explicitValues;
+    const { packageId = listBookablePackages(replica, { studentId, startsAt }, display)[0]?.id ?? null } =
+      explicitValues;
     return { studentId, startsAt, durationMin, type, location, packageId, repeat };
   }
 
-  const chosenValues = useRef(presetValues);
-  const [defaultValues] = useState(() => completeValues(presetValues));
+  const explicitValuesRef = useRef(presetValues);
+  const [defaultValues] = useState(() => applyDefaults(presetValues));
   const form = useForm({ resolver: valibotResolver(sessionSchema), defaultValues });
   const values = useWatch({ control: form.control }) as SessionValues;
 
@@ -48,13 +49,13 @@ export function useSessionForm({ date, ...presetValues }: SessionPreset): Sessio
   }
 
   function setValues(fields: Partial<SessionValues>): void {
-    chosenValues.current = { ...chosenValues.current, ...fields };
+    explicitValuesRef.current = { ...explicitValuesRef.current, ...fields };
     writeValues(fields);
   }
 
   function selectStudent(studentId: string): void {
     if (studentId === values.studentId) return;
-    writeValues(completeValues({ ...chosenValues.current, studentId, packageId: undefined }));
+    writeValues(applyDefaults({ ...explicitValuesRef.current, studentId, packageId: undefined }));
   }
 
   /** A series that repeats only on the weekday of its start follows the start to a new weekday. */
