@@ -1,11 +1,15 @@
-import { getPackageStatus, getRemainingCredits, type SessionPackage } from '../session-packages';
+import {
+  EXPIRY_WARNING_DAY_COUNT,
+  getPackageStatus,
+  getRemainingCredits,
+  type SessionPackage,
+} from '../session-packages';
 import { formatLocation, type Session } from '../sessions';
 import { formatCount } from '../text';
 import { addDays, countMinutesBetween, formatMonthDay, getInstant, getLocalDate, type Instant } from '../time';
 import type { NotificationContent } from './notification';
 
 export const REMINDER_LEAD_MIN = 60;
-export const EXPIRY_NOTICE_LEAD_DAYS = 7;
 const EXPIRY_NOTICE_TIME = '09:00';
 
 export type NotificationContext = { studentName: string; now: Instant; timeZone: string };
@@ -35,7 +39,7 @@ export function getDueExpiryNotice(
   const { studentName, now, timeZone } = context;
   const { id, name, expiresOn, createdAt } = sessionPackage;
   const today = getLocalDate(now, timeZone);
-  const dueAt = getInstant(addDays(expiresOn, -EXPIRY_NOTICE_LEAD_DAYS), EXPIRY_NOTICE_TIME, timeZone);
+  const dueAt = getInstant(addDays(expiresOn, -EXPIRY_WARNING_DAY_COUNT), EXPIRY_NOTICE_TIME, timeZone);
   if (now < dueAt || createdAt >= dueAt || getPackageStatus(sessionPackage, today) !== 'active') return null;
   return {
     kind: 'package_expiring',

@@ -16,7 +16,7 @@ export const RESET_PAGE_STYLE = `
   * { box-sizing: border-box; margin: 0; }
   body {
     padding: 10vh 16px 24px; background: var(--background); color: var(--text);
-    font: 16px/1.4 Inter, system-ui, sans-serif; overflow-wrap: anywhere;
+    font: 1rem/1.4 Inter, system-ui, sans-serif; overflow-wrap: anywhere;
   }
   main {
     display: grid; gap: 8px; max-width: 400px; margin: auto; padding: 24px;
@@ -28,16 +28,16 @@ export const RESET_PAGE_STYLE = `
     stroke-width: 1.9; stroke-linecap: round; stroke-linejoin: round;
   }
   svg.warning { background: var(--warning-container); stroke: var(--warning); }
-  h1 { font-size: 22px; letter-spacing: -0.4px; }
+  h1 { font-size: 1.375rem; line-height: 1.25; letter-spacing: -0.4px; }
   p, label, footer { color: var(--secondary-text); }
   strong { color: var(--text); font-weight: 600; }
   form { display: grid; gap: 6px; margin-top: 12px; }
-  label[for], footer { font-size: 13px; font-weight: 600; }
+  label[for], footer { font-size: 0.8125rem; font-weight: 600; }
   #password, button { width: 100%; min-height: 50px; padding: 0 14px; border-radius: 14px; font: inherit; }
   #password { border: 1px solid var(--outline); background: var(--background); color: inherit; }
   #password:focus { border-color: var(--primary); outline: none; }
   #password[aria-invalid='true'] { border-color: var(--error); }
-  #hint { font-size: 13px; }
+  #hint { font-size: 0.8125rem; }
   [aria-invalid='true'] + #hint { color: var(--error); }
   .checkbox { display: flex; align-items: center; gap: 10px; min-height: 44px; }
   .checkbox input { width: 20px; height: 20px; accent-color: var(--primary); }

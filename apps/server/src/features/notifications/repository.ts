@@ -1,4 +1,4 @@
-import { addDays, addMinutes, EXPIRY_NOTICE_LEAD_DAYS, REMINDER_LEAD_MIN, type Instant } from '@tutor/domain';
+import { addDays, addMinutes, EXPIRY_WARNING_DAY_COUNT, REMINDER_LEAD_MIN, type Instant } from '@tutor/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { AccountScope, Database, StoredRow } from '../../database/schema';
 
@@ -41,7 +41,7 @@ export function listPackageCandidates(database: Database, now: Instant): Promise
   const utcDate = now.slice(0, 10);
   const condition = sql`
     not cancelled and used_sessions < total_sessions and expires_on >= ${addDays(utcDate, -1)}
-    and (expires_on <= ${addDays(utcDate, EXPIRY_NOTICE_LEAD_DAYS + 1)} or total_sessions - used_sessions = 1)
+    and (expires_on <= ${addDays(utcDate, EXPIRY_WARNING_DAY_COUNT + 1)} or total_sessions - used_sessions = 1)
   `;
   return selectCandidates(database, 'packages', condition);
 }
