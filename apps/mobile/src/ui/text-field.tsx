@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { Text } from './text';
 import { createThemedStyles, FONT_FAMILIES, RADII, SPACING, TEXT_STYLES, useAppTheme } from './theme';
@@ -13,6 +13,9 @@ export function BareInput({ style, ...props }: BareInputProps): ReactElement {
   return (
     <TextInput
       placeholderTextColor={colors.onSurfaceVariant}
+      // iOS derives the caret, handles and a translucent highlight from `selectionColor`. Android takes each colour.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : colors.primaryContainer}
+      selectionHandleColor={colors.primary}
       cursorColor={colors.primary}
       keyboardAppearance={dark ? 'dark' : 'light'}
       {...props}
