@@ -1,7 +1,7 @@
 import { createLocalTime, getInstant, MINUTES_PER_DAY, type LocalDate } from '@tutor/domain';
-import { useRef, useState, type ReactElement } from 'react';
+import { memo, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { createThemedStyles, RADII } from '../../ui';
+import { createThemedStyles, RADII, usePressGuard } from '../../ui';
 import { useDisplay } from '../../workspace';
 import { openSessionEditor } from './open-session-editor';
 import { convertMinuteToOffset, convertOffsetToMinute, HOUR_HEIGHT } from './week-grid-metrics';
@@ -10,8 +10,10 @@ const STEP_MIN = 30;
 /** A swipe starts with a press, which must not flash the highlight. */
 const PRESS_DELAY_MS = 80;
 
+type BookingSurfaceProps = { date: LocalDate; spokenDate: string };
+
 /** Covers a day's column under its sessions. A tap starts a booking at the half hour that it falls in. */
-export function BookingSurface({ date, spokenDate }: { date: LocalDate; spokenDate: string }): ReactElement {
+export const BookingSurface = memo(function BookingSurface({ date, spokenDate }: BookingSurfaceProps) {
   const styles = useStyles();
   const { timeZone } = useDisplay();
   const [highlightedMinute, setHighlightedMinute] = useState<number | null>(null);
@@ -24,11 +26,11 @@ export function BookingSurface({ date, spokenDate }: { date: LocalDate; spokenDa
     setHighlightedMinute(pressedMinuteRef.current);
   }
 
-  function startBooking(): void {
+  const startBooking = usePressGuard(() => {
     const minute = pressedMinuteRef.current;
     pressedMinuteRef.current = null;
     openSessionEditor(minute === null ? { date } : { startsAt: getInstant(date, createLocalTime(minute), timeZone) });
-  }
+  });
 
   return (
     <Pressable
@@ -45,7 +47,7 @@ export function BookingSurface({ date, spokenDate }: { date: LocalDate; spokenDa
       )}
     </Pressable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   highlight: {

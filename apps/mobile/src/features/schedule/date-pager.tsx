@@ -36,9 +36,12 @@ export function DatePager({ style, marginLeft = 0, onDateChange, ...props }: Dat
   const [anchor, setAnchor] = useState({ date, jumpCount: 0 });
   const [scrolledDate, setScrolledDate] = useState(date);
   const countPagesFrom = (otherDate: LocalDate): number => Math.abs(countDaysBetween(otherDate, date)) / daysPerPage;
+  // The distance is a fraction after the device's first weekday changes.
+  const anchorDistance = countPagesFrom(anchor.date);
+  const isInList = Number.isInteger(anchorDistance) && anchorDistance < PAGE_RADIUS;
 
   // A distant page is not mounted and cannot be scrolled to, so a jump starts a new list around it.
-  if (countPagesFrom(scrolledDate) > 1 || countPagesFrom(anchor.date) >= PAGE_RADIUS) {
+  if (!isInList || countPagesFrom(scrolledDate) > 1) {
     setAnchor({ date, jumpCount: anchor.jumpCount + 1 });
   }
   if (date !== scrolledDate) setScrolledDate(date);

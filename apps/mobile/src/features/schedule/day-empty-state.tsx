@@ -8,9 +8,7 @@ import { findNextScheduledSession } from './selectors';
 
 export const EMPTY_SCHEDULE_TITLE = 'No sessions scheduled';
 
-type DayEmptyStateProps = { day: ScheduleDay; onShowToday: () => void };
-
-export function DayEmptyState({ day, onShowToday }: DayEmptyStateProps): ReactElement {
+export function DayEmptyState({ day }: { day: ScheduleDay }): ReactElement {
   const replica = useReplica();
   const display = useDisplay();
   const now = useNow();
@@ -22,11 +20,7 @@ export function DayEmptyState({ day, onShowToday }: DayEmptyStateProps): ReactEl
 
   return (
     <EmptyState icon={CalendarDays} title={EMPTY_SCHEDULE_TITLE} message={message}>
-      {day.date === display.today ? (
-        <Button compact variant="tonal" label="Book a session" onPress={() => openSessionEditor({ date: day.date })} />
-      ) : (
-        <Button compact variant="tonal" label="Back to today" onPress={onShowToday} />
-      )}
+      <Button compact variant="tonal" label="Book a session" onPress={() => openSessionEditor({ date: day.date })} />
     </EmptyState>
   );
 }

@@ -17,12 +17,10 @@ import { useInitialScroll } from './use-initial-scroll';
 /** On a long day the list opens with the next session at most this far from its top. */
 const MAX_HIGHLIGHTED_OFFSET = 200;
 
-type DayPageProps = { date: LocalDate; onSelectDate: (date: LocalDate) => void };
-
-export const DayPage = memo(function DayPage({ date, onSelectDate }: DayPageProps) {
+export const DayPage = memo(function DayPage({ date }: { date: LocalDate }) {
   const replica = useReplica();
   const display = useDisplay();
-  const { timeZone, today } = display;
+  const { timeZone } = display;
   const day = useMemo(() => getScheduleDay(replica, date, timeZone), [replica, date, timeZone]);
   const { scrollViewRef, scrollOnce } = useInitialScroll();
   const isEmpty = day.entries.length === 0;
@@ -46,7 +44,7 @@ export const DayPage = memo(function DayPage({ date, onSelectDate }: DayPageProp
       {!isEmpty && <DayTimeline day={day} onHighlightedLayout={scrollToHighlighted} />}
       <CancelDayButton day={day} />
       {isEmpty && showsChecklist && (
-        <Column gap="xs" style={styles.welcome}>
+        <Column gap="xs" style={styles.introduction}>
           <Text role="heading" variant="heading" align="center">
             {EMPTY_SCHEDULE_TITLE}
           </Text>
@@ -60,7 +58,7 @@ export const DayPage = memo(function DayPage({ date, onSelectDate }: DayPageProp
           <OnboardingChecklist date={date} />
         </Column>
       )}
-      {isEmpty && !showsChecklist && <DayEmptyState day={day} onShowToday={() => onSelectDate(today)} />}
+      {isEmpty && !showsChecklist && <DayEmptyState day={day} />}
     </ScrollView>
   );
 });
@@ -73,6 +71,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: FLOATING_BUTTON_CLEARANCE,
   },
-  welcome: { paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
+  introduction: { paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
   checklist: { paddingTop: SPACING.md },
 });

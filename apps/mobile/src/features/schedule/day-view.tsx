@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK } from '@tutor/domain';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../ui';
 import { DatePager } from './date-pager';
@@ -8,7 +8,7 @@ import { ScheduleBanners } from './schedule-banners';
 import type { ScheduleNavigation } from './use-schedule-navigation';
 import { WEEK_STRIP_HEIGHT, WeekStrip } from './week-strip';
 
-export function DayView({ navigation }: { navigation: ScheduleNavigation }): ReactElement {
+export const DayView = memo(function DayView({ navigation }: { navigation: ScheduleNavigation }) {
   const { selectedDate, weekStartDate, selectDate, selectWeek } = navigation;
   return (
     <>
@@ -25,17 +25,17 @@ export function DayView({ navigation }: { navigation: ScheduleNavigation }): Rea
           />
         )}
       />
-      <ScheduleBanners showsWrapUp />
+      <ScheduleBanners />
       <DatePager
         date={selectedDate}
         daysPerPage={1}
         onDateChange={selectDate}
         style={styles.pages}
-        renderPage={(date) => <DayPage date={date} onSelectDate={selectDate} />}
+        renderPage={(date) => <DayPage date={date} />}
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { height: WEEK_STRIP_HEIGHT, marginVertical: SPACING.xs },

@@ -5,11 +5,11 @@ import { SyncBanner } from '../sync-status/sync-banner';
 import { WrapUpBanner } from '../wrap-up/wrap-up-banner';
 import { TimeZoneBanner } from './time-zone-banner';
 
-export const ScheduleBanners = memo(function ScheduleBanners({ showsWrapUp }: { showsWrapUp: boolean }) {
+export const ScheduleBanners = memo(function ScheduleBanners() {
   return (
     <Column gap="sm" style={styles.container}>
       <SyncBanner />
-      {showsWrapUp && <WrapUpBanner />}
+      <WrapUpBanner />
       <TimeZoneBanner />
     </Column>
   );

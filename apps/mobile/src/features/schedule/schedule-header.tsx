@@ -1,6 +1,6 @@
 import { isValidLocalDate, LIMITS } from '@tutor/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAdapters } from '../../adapters/adapters-context';
 import {
@@ -27,7 +27,7 @@ const DISPLAY_CHARACTER_WIDTH = 20;
 
 type ScheduleHeaderProps = { title: string; caption: string; navigation: ScheduleNavigation };
 
-export function ScheduleHeader({ title, caption, navigation }: ScheduleHeaderProps): ReactElement {
+export const ScheduleHeader = memo(function ScheduleHeader({ title, caption, navigation }: ScheduleHeaderProps) {
   const { DateTimePicker } = useAdapters();
   const { showSnackbar } = useOverlays();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -84,7 +84,7 @@ export function ScheduleHeader({ title, caption, navigation }: ScheduleHeaderPro
       )}
     </Row>
   );
-}
+});
 
 const HeaderControls = memo(function HeaderControls({ mode, setMode }: Pick<ScheduleNavigation, 'mode' | 'setMode'>) {
   return (

@@ -2,7 +2,7 @@ import { addDays, DAYS_PER_WEEK, getWeekStartDate, isValidLocalDate, type LocalD
 import { useNavigation } from 'expo-router';
 import type { BottomTabNavigationProp } from 'expo-router/js-tabs';
 import { useRoute, type RouteProp } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useDisplay } from '../../workspace';
 
 export type ScheduleMode = 'day' | 'week';
@@ -50,16 +50,19 @@ export function useScheduleNavigation(): ScheduleNavigation {
     [tabNavigation, today],
   );
 
-  function selectWeek(startDate: LocalDate): void {
-    selectDate(startDate === getWeekStartDate(today, firstWeekday) ? today : startDate);
-  }
+  // A stable object lets the header and the pagers skip the renders that a replica change causes.
+  return useMemo(() => {
+    const weekStartDate = getWeekStartDate(selectedDate, firstWeekday);
 
-  const weekStartDate = getWeekStartDate(selectedDate, firstWeekday);
+    function selectWeek(startDate: LocalDate): void {
+      selectDate(startDate === getWeekStartDate(today, firstWeekday) ? today : startDate);
+    }
 
-  function movePages(pageCount: number): void {
-    if (mode === 'day') selectDate(addDays(selectedDate, pageCount));
-    else selectWeek(addDays(weekStartDate, pageCount * DAYS_PER_WEEK));
-  }
+    function movePages(pageCount: number): void {
+      if (mode === 'day') selectDate(addDays(selectedDate, pageCount));
+      else selectWeek(addDays(weekStartDate, pageCount * DAYS_PER_WEEK));
+    }
 
-  return { mode, selectedDate, weekStartDate, setMode, selectDate, selectWeek, movePages };
+    return { mode, selectedDate, weekStartDate, setMode, selectDate, selectWeek, movePages };
+  }, [mode, selectedDate, today, firstWeekday]);
 }

@@ -10,6 +10,7 @@ import {
   SPACING,
   TEXT_STYLES,
   useAppTheme,
+  usePressGuard,
 } from '../../ui';
 import { useDisplay } from '../../workspace';
 import { describeEntryTime, formatMinuteOfDay } from './descriptions';
@@ -28,15 +29,17 @@ export const WeekBlock = memo(function WeekBlock({ studentName, spokenDate, ...e
   const { top, height } = getRangePosition(entry);
   const isFullWidth = columnCount === 1;
   const showsTime = isFullWidth && !entry.isContinuation && height >= 3 * LINE_HEIGHT;
-  const hitSlop = Math.max(0, (MIN_TOUCH_SIZE - height) / 2);
+  // A later block is hit-tested first, so extending the touch target upward would cover the previous block.
+  const hitSlop = { bottom: Math.max(0, MIN_TOUCH_SIZE - height) };
   const statusLabel = STATUS_LABELS[session.status];
+  const openSession = usePressGuard(() => router.push(`/sessions/${session.id}`));
 
   return (
     <Pressable
       role="button"
       aria-label={`${studentName}, ${spokenDate}, ${describeEntryTime(entry, display)}, ${statusLabel}`}
-      hitSlop={{ top: hitSlop, bottom: hitSlop }}
-      onPress={() => router.push(`/sessions/${session.id}`)}
+      hitSlop={hitSlop}
+      onPress={openSession}
       style={({ pressed }) => [
         styles.position,
         { top, height, left: `${(100 * columnIndex) / columnCount}%`, width: `${100 / columnCount}%` },
@@ -46,7 +49,7 @@ export const WeekBlock = memo(function WeekBlock({ studentName, spokenDate, ...e
       <View style={[styles.block, height >= 2 * LINE_HEIGHT && styles.tallBlock, { backgroundColor: fill }]}>
         <Text
           {...TEXT_PROPS}
-          style={[TEXT_STYLES.captionStrong, { color }, session.status === 'no_show' && styles.missed]}
+          style={[TEXT_STYLES.captionStrong, { color }, session.status === 'no_show' && styles.noShow]}
         >
           {isFullWidth ? studentName.split(' ')[0] : Array.from(studentName)[0]}
         </Text>
@@ -65,5 +68,5 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
   block: { flex: 1, paddingLeft: SPACING.xs, borderRadius: RADII.block, overflow: 'hidden' },
   tallBlock: { paddingTop: SPACING.xs },
-  missed: { textDecorationLine: 'line-through' },
+  noShow: { textDecorationLine: 'line-through' },
 });

@@ -1,8 +1,8 @@
-import { DAYS_PER_WEEK, getEarliestMinute, type LocalDate, type ScheduleDay } from '@tutor/domain';
+import { DAYS_PER_WEEK, type LocalDate } from '@tutor/domain';
 import { memo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { createThemedStyles, FLOATING_BUTTON_CLEARANCE, SPACING, Text, TEXT_STYLES } from '../../ui';
-import { useDisplay, useReplica } from '../../workspace';
+import { useDisplay } from '../../workspace';
 import { DatePager } from './date-pager';
 import { formatMinuteOfDay } from './descriptions';
 import { ScheduleRefreshControl } from './schedule-refresh-control';
@@ -16,25 +16,21 @@ const renderWeekPage = (weekStartDate: LocalDate): ReactElement => <WeekPage wee
 
 type WeekGridProps = {
   weekStartDate: LocalDate;
-  days: readonly ScheduleDay[];
+  /** The minute of the day that the grid opens at. */
+  initialMinute: number;
   onSelectWeek: (weekStartDate: LocalDate) => void;
 };
 
 /** The weeks page inside one vertical scroll view, so they share its position and its hour lines. */
-export function WeekGrid({ weekStartDate, days, onSelectWeek }: WeekGridProps): ReactElement {
+export const WeekGrid = memo(function WeekGrid({ weekStartDate, initialMinute, onSelectWeek }: WeekGridProps) {
   const styles = useStyles();
-  const replica = useReplica();
   const { scrollViewRef, scrollOnce } = useInitialScroll();
-
-  function scrollToEarliestHour(): void {
-    scrollOnce(convertMinuteToOffset(getEarliestMinute(days, replica.listRows('availabilitySlots'))) - SPACING.lg);
-  }
 
   return (
     <ScrollView
       ref={scrollViewRef}
       contentContainerStyle={styles.content}
-      onContentSizeChange={scrollToEarliestHour}
+      onContentSizeChange={() => scrollOnce(convertMinuteToOffset(initialMinute) - SPACING.lg)}
       refreshControl={<ScheduleRefreshControl />}
     >
       <HourLines />
@@ -48,7 +44,7 @@ export function WeekGrid({ weekStartDate, days, onSelectWeek }: WeekGridProps): 
       />
     </ScrollView>
   );
-}
+});
 
 const HourLines = memo(function HourLines() {
   const styles = useStyles();

@@ -35,6 +35,15 @@ test('a cancelled session has no block', async () => {
   expect(screen.queryByRole('button', { name: /^Mia Torres/ })).toBeNull();
 });
 
+test('the touch target of a 15-minute block extends only downward', async () => {
+  const phone = await app.createPhone();
+  await createSession(phone.client, { durationMin: 15 });
+
+  await openWeek(phone);
+
+  expect(await screen.findByRole('button', { name: /^Mia Torres/ })).toHaveProp('hitSlop', { bottom: 30 });
+});
+
 test('time off is labelled in its column', async () => {
   const phone = await app.createPhone();
   await createExceptionRange(phone.client, { startDate: '2027-01-15' });

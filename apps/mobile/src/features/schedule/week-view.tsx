@@ -1,7 +1,8 @@
-import type { LocalDate, ScheduleDay } from '@tutor/domain';
+import { getEarliestMinute, type LocalDate, type ScheduleDay } from '@tutor/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Column, SPACING, Text } from '../../ui';
+import { useReplica } from '../../workspace';
 import { EMPTY_SCHEDULE_TITLE } from './day-empty-state';
 import { ScheduleBanners } from './schedule-banners';
 import type { ScheduleNavigation } from './use-schedule-navigation';
@@ -13,6 +14,7 @@ type WeekViewProps = { navigation: ScheduleNavigation; days: readonly ScheduleDa
 
 export function WeekView({ navigation, days }: WeekViewProps): ReactElement {
   const { weekStartDate, selectDate, selectWeek, setMode } = navigation;
+  const earliestMinute = getEarliestMinute(days, useReplica().listRows('availabilitySlots'));
 
   function openDay(date: LocalDate): void {
     selectDate(date);
@@ -21,10 +23,10 @@ export function WeekView({ navigation, days }: WeekViewProps): ReactElement {
 
   return (
     <>
-      <ScheduleBanners showsWrapUp={false} />
+      <ScheduleBanners />
       <WeekDayHeaders days={days} onOpenDay={openDay} />
       <Column grow>
-        <WeekGrid weekStartDate={weekStartDate} days={days} onSelectWeek={selectWeek} />
+        <WeekGrid weekStartDate={weekStartDate} initialMinute={earliestMinute} onSelectWeek={selectWeek} />
         {days.every(({ sessionCount }) => sessionCount === 0) && (
           <Column align="center" style={styles.emptyOverlay}>
             <Card style={styles.emptyCard}>

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createCompletedSession, createPackage, createSession, fetchRow } from '../../../../server/test/factories';
 import { setUpApp } from '../../../test/set-up-app';
-import { pressButton } from '../../../test/user-actions';
+import { pressButton, pressControl } from '../../../test/user-actions';
 
 const app = setUpApp();
 
@@ -24,6 +24,16 @@ test('the banner counts only scheduled sessions that have ended', async () => {
   await phone.launchApp();
 
   expect(await screen.findByRole('button', { name: '2 sessions to wrap up' })).toBeOnTheScreen();
+});
+
+test('the week view shows the banner', async () => {
+  const phone = await app.createPhone();
+  await createSession(phone.client, { startsAt: '2027-01-11T10:00:00.000Z' });
+  await phone.launchApp();
+
+  await pressControl('tab', 'Week');
+
+  expect(await screen.findByRole('button', { name: '1 session to wrap up' })).toBeOnTheScreen();
 });
 
 test.each([
