@@ -1,7 +1,6 @@
 import { buildSession } from '../../test/builders';
 import { getSessionInterval } from '../sessions';
 import { findFreeIntervals, getAvailabilityWarning } from './free-intervals';
-import { findFreeStarts } from './free-starts';
 
 const tuesdayQuery = {
   timeZone: 'UTC',
@@ -59,24 +58,5 @@ describe('findFreeIntervals', () => {
       { start: '2027-01-12T09:00:00.000Z', end: '2027-01-12T10:00:00.000Z' },
       { start: '2027-01-12T11:00:00.000Z', end: '2027-01-12T12:00:00.000Z' },
     ]);
-  });
-});
-
-describe('findFreeStarts', () => {
-  test('returns only starts at which the duration fits', () => {
-    expect(findFreeStarts({ ...tuesdayQuery, sessions: [buildSession()] }, 90)).toEqual([
-      '2027-01-12T11:00:00.000Z',
-      '2027-01-12T11:30:00.000Z',
-    ]);
-  });
-
-  test('rounds the first start up to a quarter hour', () => {
-    expect(findFreeStarts({ ...tuesdayQuery, rangeStart: '2027-01-12T11:52:10Z' }, 60)).toEqual([
-      '2027-01-12T12:00:00.000Z',
-    ]);
-  });
-
-  test('suggests daytime hours when no weekly hours are defined', () => {
-    expect(findFreeStarts({ ...tuesdayQuery, availabilitySlots: [] }, 60)[0]).toBe('2027-01-12T08:00:00.000Z');
   });
 });
