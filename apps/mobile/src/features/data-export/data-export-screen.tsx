@@ -8,6 +8,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Share from 'lucide-react-native/icons/share';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
+import VideoOff from 'lucide-react-native/icons/video-off';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import {
@@ -86,9 +87,10 @@ export function DataExportScreen(): ReactElement {
       <RowGroup>
         <ListRow
           icon={FileBraces}
-          title="A full copy for other software (JSON)"
-          subtitle="Video files aren't included. Save each one from its own screen."
+          title="A full copy for other software"
+          subtitle="Your whole account as one JSON file"
         />
+        <ListRow icon={VideoOff} title="Video files aren't included" subtitle="Save each one from its own screen" />
       </RowGroup>
     </Screen>
   );

@@ -1,14 +1,15 @@
 import type { Session, SessionRecord } from '@tutor/domain';
 import { router } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { Button, Card, Icon, IconButton, Row, Text, useOverlays } from '../../ui';
+import { StyleSheet } from 'react-native';
+import { Button, Card, IconButton, Row, SPACING, useOverlays } from '../../ui';
 import { useEnqueueMutation } from '../../workspace';
 import { SyncMark } from '../sync-status/sync-mark';
 import { deleteRecordMutation } from './mutations';
+import { PrivateMark } from './private-mark';
 import { RecordDraftBanner } from './record-draft-banner';
 import { RecordText } from './record-text';
 import { useRecordDraft } from './use-record-draft';
@@ -37,14 +38,9 @@ export function RecordCard({ session, record }: { session: Session; record: Sess
     <Card>
       <RecordText record={record} />
       <RecordDraftBanner draftId={record.id} title="Unsaved changes." editorPath={editorPath} />
-      <Row wrap justify="space-between">
+      <Row wrap>
         {record.private ? (
-          <Row gap="xs">
-            <Icon icon={Lock} size={16} />
-            <Text variant="secondaryStrong" color="onSurfaceVariant">
-              Private
-            </Text>
-          </Row>
+          <PrivateMark />
         ) : (
           <Button
             compact
@@ -54,8 +50,8 @@ export function RecordCard({ session, record }: { session: Session; record: Sess
             onPress={() => runAction(() => shareRecap(session, record))}
           />
         )}
-        <Row gap="xs">
-          <SyncMark rowId={record.id} />
+        <SyncMark rowId={record.id} />
+        <Row gap="xs" style={styles.editButtons}>
           <IconButton
             icon={Pencil}
             label="Edit record"
@@ -73,3 +69,6 @@ export function RecordCard({ session, record }: { session: Session; record: Sess
     </Card>
   );
 }
+
+// The last button's touch target extends into the card's padding, so its icon lines up with the text's margin.
+const styles = StyleSheet.create({ editButtons: { marginLeft: 'auto', marginRight: -SPACING.sm } });

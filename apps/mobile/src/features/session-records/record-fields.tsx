@@ -35,11 +35,19 @@ export function RecordFields({ session, form }: RecordFieldsProps): ReactElement
         <FormTextField control={control} name="summary" label="Summary" placeholder="How did it go?" multiline />
         <SummaryDraftButton sessionId={session.id} onDraft={appendToSummary} />
       </Column>
-      <FormTextField control={control} name="goals" label="Goals worked on" multiline style={styles.shortField} />
+      <FormTextField
+        control={control}
+        name="goals"
+        label="Goals worked on"
+        placeholder="Skills or topics you covered"
+        multiline
+        style={styles.shortField}
+      />
       <FormTextField
         control={control}
         name="nextSteps"
         label="Homework or next steps"
+        placeholder="What to do before next time"
         multiline
         style={styles.shortField}
       />

@@ -1,8 +1,9 @@
 import { formatMonthDay, getLocalDate, type Session } from '@tutor/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Card, Row, Section, StatusChip } from '../../ui';
+import { Card, Section } from '../../ui';
 import { useDisplay, useReplica } from '../../workspace';
+import { PrivateMark } from './private-mark';
 import { RecordCard } from './record-card';
 import { RecordDraftBanner } from './record-draft-banner';
 import { RecordText } from './record-text';
@@ -38,11 +39,7 @@ function PreviousRecordSection({ record, session }: PreviousRecord): ReactElemen
     <Section title={`Last session · ${formatMonthDay(getLocalDate(session.startsAt, timeZone), today)}`}>
       <Card onPress={() => router.push(`/sessions/${session.id}`)}>
         <RecordText record={record} numberOfLines={4} />
-        {record.private && (
-          <Row>
-            <StatusChip label="Private" />
-          </Row>
-        )}
+        {record.private && <PrivateMark />}
       </Card>
     </Section>
   );

@@ -14,11 +14,20 @@ function fillField(phone, label, text) {
   return phone.page.getByLabel(label, { exact: true }).fill(text);
 }
 
+async function openSessionWithRecord(phone, recordFields) {
+  const session = await fetchDemoSession(phone, 'Mia Torres');
+  const record = await createRecord(phone.client, { sessionId: session.id, ...recordFields });
+  await phone.openPath(`/sessions/${session.id}`);
+  return record;
+}
+
+function scrollToRecords(phone) {
+  return phone.page.getByRole('heading', { name: 'This session' }).evaluate((heading) => heading.scrollIntoView());
+}
+
 /** The offline edit loses to a later edit from another device. */
 async function openRejectedEdit(phone) {
-  const session = await fetchDemoSession(phone, 'Mia Torres');
-  const record = await createRecord(phone.client, { sessionId: session.id });
-  await phone.openPath(`/sessions/${session.id}`);
+  const record = await openSessionWithRecord(phone);
   await phone.pressButton('Edit record');
   await fillField(phone, 'Summary', SUMMARY);
   await phone.setConnected(false);
@@ -27,6 +36,7 @@ async function openRejectedEdit(phone) {
   await phone.server.call('runSql', `update session_records set updated_at = '2027-01-13' where id = '${record.id}'`);
   await phone.setConnected(true);
   await phone.pressButton("1 change didn't sync");
+  await phone.page.getByText('Record saved').waitFor({ state: 'hidden' });
 }
 
 export const scenes = [
@@ -79,6 +89,7 @@ export const scenes = [
   },
   {
     name: 'session-records',
+    isPopulated: true,
     async prepare(phone) {
       const { id: sessionId, studentId } = await fetchDemoSession(phone, 'Mia Torres');
       await createRecord(phone.client, {
@@ -90,7 +101,25 @@ export const scenes = [
       await createRecord(phone.client, { sessionId, summary: 'Seemed tired. Exams next week.', private: true });
       await createMessage(phone.client, { studentId, sessionId, kind: 'plan', body: 'Regional qualifier on Feb 6' });
       await phone.openPath(`/sessions/${sessionId}`);
-      await phone.page.getByText('Add to thread').scrollIntoViewIfNeeded();
+      await scrollToRecords(phone);
+    },
+  },
+  {
+    name: 'session-records-long-text-and-draft',
+    async prepare(phone) {
+      await openSessionWithRecord(phone, { summary: `${SUMMARY} `.repeat(4), goals: SUMMARY, nextSteps: SUMMARY });
+      await phone.pressButton('Edit record');
+      await fillField(phone, 'Goals worked on', 'Split step');
+      await phone.pressButton('Close');
+      await phone.pressButton('Keep draft');
+      await scrollToRecords(phone);
+    },
+  },
+  {
+    name: 'record-delete',
+    async prepare(phone) {
+      await openSessionWithRecord(phone);
+      await phone.pressButton('Delete record');
     },
   },
   {
@@ -100,7 +129,7 @@ export const scenes = [
       await phone.setConnected(false);
       await fillField(phone, 'Summary', SUMMARY);
       await phone.pressButton('Save record');
-      await phone.page.getByText('Add to thread').scrollIntoViewIfNeeded();
+      await scrollToRecords(phone);
     },
   },
   { name: 'record-rejected', prepare: openRejectedEdit },
