@@ -3,9 +3,10 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Button, Column, Screen, ScreenHeader, SegmentedControl } from '../../ui';
+import { Button, Card, Column, Screen, ScreenHeader, SegmentedControl } from '../../ui';
 import { useReplica } from '../../workspace';
 import { SyncBanner } from '../sync-status/sync-banner';
+import { useUploadSummary } from '../videos/upload-summary';
 import { VideoUploadStatus } from '../videos/video-upload-status';
 import { AnalysisList } from './analyses/analysis-list';
 import { AnalysisSheet } from './analyses/analysis-sheet';
@@ -34,6 +35,7 @@ export function VideoReviewScreen(): ReactElement {
 function VideoReview({ video }: { video: Video }): ReactElement {
   const annotations = useAnnotations(video.id);
   const analyses = listAnalyses(useReplica(), video.id);
+  const hasUploadAction = useUploadSummary(video).action !== undefined;
   const playback = useClipPlayback(video);
   const aspectRatio = useStore(playback.store, (state) => state.aspectRatio);
   const annotationEditor = useAnnotationEditor(video.id, playback);
@@ -64,7 +66,11 @@ function VideoReview({ video }: { video: Video }): ReactElement {
     ] as const;
     const header = (
       <Column gap="sm">
-        <VideoUploadStatus video={video} />
+        {hasUploadAction && (
+          <Card>
+            <VideoUploadStatus video={video} />
+          </Card>
+        )}
         <SyncBanner />
         <SegmentedControl options={tabOptions} value={tab} onChange={setTab} />
       </Column>

@@ -29,7 +29,7 @@ async function startStalledUpload() {
   interceptChunk(phone, 100_000, waitForAbort);
   await phone.launchApp('/videos');
   await uploadFromGallery();
-  await screen.findByText('30% of 0.3 MB');
+  await screen.findByText('30% of 0.3 MB uploaded');
   return phone;
 }
 

@@ -6,15 +6,14 @@ import { Button, Column, createThemedStyles, RADII, Row, Text, useOverlays } fro
 import { useUploadSummary } from './upload-summary';
 import { useVideoServices } from './video-services';
 
-/** The progress of an upload with Cancel, or why it stopped with Retry. Renders nothing for a ready video. */
-export function VideoUploadStatus({ video }: { video: Video }): ReactElement | null {
+/** The progress of an upload with Cancel, or why it stopped with Retry. */
+export function VideoUploadStatus({ video }: { video: Video }): ReactElement {
   const { localVideos } = useVideoServices();
   const { runAction } = useOverlays();
   const { tone, message, action } = useUploadSummary(video);
   const cancelUpload = (): void => runAction(() => localVideos.setUploadState(video.id, 'cancelled'));
   const retryUpload = (): void => runAction(() => localVideos.setUploadState(video.id, 'queued'));
 
-  if (video.uploadStatus === 'ready') return null;
   return (
     <Row gap="md">
       <Column grow gap="sm">
@@ -45,7 +44,7 @@ function UploadProgress({ video }: { video: Video }): ReactElement {
   return (
     <>
       <Text variant="secondary" color="onSurfaceVariant">
-        {`${percent}% of ${formatMegabytes(video.sizeBytes)}`}
+        {`${percent}% of ${formatMegabytes(video.sizeBytes)} uploaded`}
       </Text>
       <View
         accessible

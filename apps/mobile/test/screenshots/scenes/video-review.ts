@@ -18,9 +18,9 @@ import {
 } from '../../browser/video-page';
 import { failStorageWrites } from '../fail-storage-writes';
 
-const CIRCLE_POINTS = Array.from({ length: 21 }, (_, index) => ({
-  x: 0.7 + 0.09 * Math.cos(index / 3),
-  y: 0.4 + 0.16 * Math.sin(index / 3),
+const CIRCLE_POINTS = Array.from({ length: 41 }, (_, index) => ({
+  x: 0.7 + 0.09 * Math.cos(index / 6),
+  y: 0.4 + 0.16 * Math.sin(index / 6),
 }));
 
 async function findDemoVideo(phone, durationS = 30) {
@@ -110,6 +110,17 @@ export const scenes = [
     await phone.pressButton('Options for the note at 0:04');
     await phone.pressButton('Delete note');
   }),
+  createReviewScene('note-rejected', async (phone) => {
+    const annotation = (await fetchRows(phone.client, 'annotations')).find(({ text }) => text === 'Late split step');
+    await phone.setConnected(false);
+    await phone.pressButton('Options for the note at 0:04');
+    await phone.pressButton('Edit note');
+    await phone.page.getByLabel('Note', { exact: true }).fill('Early split step');
+    await phone.pressButton('Save note');
+    await phone.client.delete(`/v1/annotations/${annotation.id}`);
+    await phone.setConnected(true);
+    await phone.page.getByRole('button', { name: /didn't sync/ }).waitFor();
+  }),
   createReviewScene('review-add-to-thread', async (phone) => {
     await phone.pressButton('Video options');
     await phone.pressButton('Add to thread');
@@ -120,6 +131,13 @@ export const scenes = [
     await phone.pressButton('Save analysis');
   }),
   { name: 'review-empty', prepare: async (phone) => openReview(phone, await findDemoVideo(phone, 9)) },
+  {
+    name: 'review-analyses-empty',
+    async prepare(phone) {
+      await openReview(phone, await findDemoVideo(phone, 9));
+      await phone.page.getByRole('tab', { name: 'Analyses' }).click();
+    },
+  },
   {
     name: 'review-long-text',
     phoneOptions: {},
@@ -184,6 +202,14 @@ export const scenes = [
   },
   { name: 'compare-aligning', prepare: async (phone) => alignVideos(phone, await findDemoVideo(phone)) },
   { name: 'compare', isPopulated: true, prepare: async (phone) => linkVideos(phone, await findDemoVideo(phone)) },
+  {
+    name: 'compare-offline',
+    async prepare(phone) {
+      await phone.openPath(`/videos/${(await findDemoVideo(phone)).id}/compare`);
+      await phone.setConnected(false);
+      await phone.pressButton(/\d notes?$/);
+    },
+  },
   {
     name: 'compare-portrait',
     async prepare(phone) {

@@ -41,6 +41,7 @@ export function AnalysisSheet({ edit: { draft, original }, onClose }: AnalysisSh
         control={form.control}
         name="title"
         label="Title"
+        placeholder="What you looked at"
         autoFocus={!original}
         returnKeyType="next"
         submitBehavior="submit"

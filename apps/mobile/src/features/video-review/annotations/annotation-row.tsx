@@ -30,14 +30,14 @@ export function AnnotationRow({ annotation, playback, onOpenMenu }: AnnotationRo
   const positionText = formatVideoDuration(atSeconds);
 
   return (
-    <Row gap="none" style={[styles.row, isHighlighted && styles.highlightedRow]}>
+    <Row gap="none" align="flex-start" style={[styles.row, isHighlighted && styles.highlightedRow]}>
       <Touchable onPress={() => pauseAtPosition(playback, atSeconds)} style={styles.content}>
         <View style={styles.positionChip}>
           <Text variant="chip" color="primary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.position}>
             {positionText}
           </Text>
         </View>
-        <Column grow>
+        <Column grow gap="xxs" style={styles.firstLineOffset}>
           {text !== '' && <Text>{text}</Text>}
           {drawing && (
             <Row gap="xs">
@@ -48,14 +48,16 @@ export function AnnotationRow({ annotation, playback, onOpenMenu }: AnnotationRo
             </Row>
           )}
         </Column>
-        <SyncMark rowId={id} />
       </Touchable>
-      <IconButton
-        icon={Ellipsis}
-        color="onSurfaceVariant"
-        label={`Options for the note at ${positionText}`}
-        onPress={() => onOpenMenu(annotation)}
-      />
+      <Row gap="none" style={styles.firstLineOffset}>
+        <SyncMark rowId={id} />
+        <IconButton
+          icon={Ellipsis}
+          color="onSurfaceVariant"
+          label={`Options for the note at ${positionText}`}
+          onPress={() => onOpenMenu(annotation)}
+        />
+      </Row>
     </Row>
   );
 }
@@ -71,12 +73,12 @@ const useStyles = createThemedStyles((colors) => ({
   content: {
     flex: 1,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: SPACING.md,
-    minHeight: 48,
     paddingLeft: SPACING.md,
     paddingVertical: SPACING.md,
   },
+  firstLineOffset: { paddingTop: SPACING.xxs },
   positionChip: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,

@@ -9,7 +9,8 @@ import { createSynchronizedPlayback, type SynchronizedPlayback } from '../playba
 import { useClipPlayback } from '../playback/use-clip-playback';
 import { Scrubber } from '../player/scrubber';
 import { TransportControls } from '../player/transport-controls';
-import { AlignmentRow, ComparisonPane, type ComparedClip } from './comparison-pane';
+import { AlignmentRow } from './alignment-row';
+import { ComparisonPane, type ComparedClip } from './comparison-pane';
 
 type ComparisonPlayerProps = { firstVideo: Video; secondVideo: Video; onChangeVideo: () => void };
 

@@ -1,4 +1,12 @@
-import { convertToFramePoint, endStroke, fitFrame, moveStroke, startStroke, type Size } from '@tutor/domain';
+import {
+  convertToFramePoint,
+  endStroke,
+  fitFrame,
+  moveStroke,
+  startStroke,
+  type Point,
+  type Size,
+} from '@tutor/domain';
 import { useNavigation } from 'expo-router';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +14,7 @@ import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-
 import { useStore } from 'zustand';
 import { useLayoutSize } from '../use-layout-size';
 import { DrawingLayer } from './drawing-layer';
-import type { DrawingStore } from './drawing-store';
+import type { DrawingState, DrawingStore } from './drawing-store';
 
 const LABEL = 'Drawing area';
 
@@ -19,10 +27,16 @@ export function DrawingCanvas({ store }: { store: DrawingStore }): ReactElement 
   return (
     <GestureDetector gesture={gesture}>
       <View accessible role="img" aria-label={LABEL} onLayout={handleLayout} style={StyleSheet.absoluteFill}>
-        <DrawingLayer drawing={drawing} size={size} hasHandles />
+        <DrawingLayer drawing={drawing} size={size} handles={listHandles(drawing)} />
       </View>
     </GestureDetector>
   );
+}
+
+/** Only the lines or angles of the selected tool can be adjusted. */
+function listHandles({ shapes, shapeType }: DrawingState): Point[] {
+  if (shapeType === 'freehand') return [];
+  return shapes.filter(({ type }) => type === shapeType).flatMap(({ points }) => points);
 }
 
 /** On iOS a stroke that starts at the screen's left edge would otherwise go back. */

@@ -6,6 +6,7 @@ import {
   translatePoint,
   type AngleMeasurement,
   type Drawing,
+  type Point,
   type Rectangle,
   type Shape,
   type Size,
@@ -26,18 +27,17 @@ type DrawingLayerProps = {
   drawing: Drawing;
   /** The size of the player that the layer covers. */
   size: Size;
-  /** Marks the points that can be dragged. */
-  hasHandles?: boolean;
+  /** The points that can be dragged. */
+  handles?: readonly Point[];
 };
 
-export function DrawingLayer({ drawing, size, hasHandles }: DrawingLayerProps): ReactElement {
+export function DrawingLayer({ drawing, size, handles = [] }: DrawingLayerProps): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
   const { shapes, aspectRatio } = drawing;
   const frame = fitFrame(size, aspectRatio);
   const path = shapes.map((shape) => buildShapePath(shape, frame)).join(' ');
   const angles = shapes.flatMap((shape) => measureAngle(shape, aspectRatio) ?? []);
-  const handles = hasHandles ? shapes.flatMap((shape) => (shape.type === 'freehand' ? [] : shape.points)) : [];
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>

@@ -7,6 +7,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAdapters } from '../../../adapters/adapters-context';
 import { Button, createThemedStyles, useAppTheme } from '../../../ui';
+import { useUploadSummary } from '../../videos/upload-summary';
 import type { ClipPlayback } from '../playback/clip-playback';
 import { usePlayerSource } from '../playback/use-player-source';
 import { PlayerMessage } from './player-message';
@@ -25,6 +26,7 @@ export function ClipPlayer({ video, playback, isMuted, children }: ClipPlayerPro
   const { colors } = useAppTheme();
   const { VideoPlayer } = useAdapters();
   const { uri, playerKey, problem } = usePlayerSource(video, playback);
+  const uploadMessage = useUploadSummary(video).message;
   // A paused player also buffers on every frame step, where a spinner would only flicker.
   const isWaiting = useStore(playback.store, (state) => !state.isLoaded || (state.isBuffering && state.isPlaying));
 
@@ -41,9 +43,11 @@ export function ClipPlayer({ video, playback, isMuted, children }: ClipPlayerPro
         />
       )}
       {problem === 'notUploaded' && (
-        <PlayerMessage icon={CloudUpload} title="Not uploaded yet" message="It plays here once its upload finishes." />
+        <PlayerMessage icon={CloudUpload} title="Not uploaded yet" message={uploadMessage} />
       )}
-      {problem === 'uploadFailed' && <PlayerMessage icon={CircleAlert} title="This video didn't upload" />}
+      {problem === 'uploadFailed' && (
+        <PlayerMessage icon={CircleAlert} title="This video didn't upload" message={uploadMessage} />
+      )}
       {problem === 'offline' && (
         <PlayerMessage icon={CloudOff} title="Connect to play this video" message="Notes and analyses still work." />
       )}
