@@ -10,7 +10,7 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { FormSheet } from '../../forms';
-import { ChoiceChip, Column, DateRow, Row, RowGroup, Text } from '../../ui';
+import { ChoiceChip, Column, COMPACT_MAX_FONT_SCALE, DateRow, Row, RowGroup, Text } from '../../ui';
 import { useDisplay, useReplica } from '../../workspace';
 import { AmountField } from './amount-field';
 import { paymentSchema } from './payment-schema';
@@ -48,10 +48,15 @@ export function PaymentFormSheet(props: PaymentFormSheetProps): ReactElement {
       header={
         <Row>
           <Column grow>
-            <Text role="heading" variant="heading">
+            <Text role="heading" variant="heading" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
               {title}
             </Text>
-            <Text variant="secondary" color="onSurfaceVariant" numberOfLines={2}>
+            <Text
+              variant="secondary"
+              color="onSurfaceVariant"
+              numberOfLines={2}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {student.name} · {sessionPackage.name}
             </Text>
           </Column>

@@ -58,7 +58,7 @@ export function ActionGroupFilter({ packagesByGroup, selectedGroup, onChange }: 
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
+    minWidth: '31%',
     gap: SPACING.xxs,
     padding: SPACING.md,
     borderRadius: RADII.card,

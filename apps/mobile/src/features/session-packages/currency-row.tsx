@@ -11,8 +11,8 @@ function listCurrencyOptions(selectedCode: string): SearchOption[] {
     .filter(({ code }) => !NON_CURRENCY_CODE_PATTERN.test(code))
     .map(({ code, currency, countries }) => ({
       value: code,
-      title: currency,
-      subtitle: code,
+      title: code,
+      subtitle: currency,
       searchText: [code, currency, ...countries].join(' '),
     }));
   return [

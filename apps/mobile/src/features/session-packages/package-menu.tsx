@@ -57,7 +57,7 @@ function describeCancellation(replica: Replica, sessionPackage: SessionPackage):
     creditCount > 0 && `${formatCount(creditCount, 'unused credit')} will be lost.`,
     bookedCount > 0 && `${formatCount(bookedCount, 'booked session')} will stay on the schedule without a package.`,
     isPositivePrice(amountDue) && `${formatMoney(amountDue, currency)} stays due for the sessions used.`,
-    "Its history and payments are kept. This can't be undone.",
   ];
-  return sentences.filter(Boolean).join(' ');
+  const paragraphs = [sentences.filter(Boolean).join(' '), "Its history and payments are kept. This can't be undone."];
+  return paragraphs.filter(Boolean).join('\n\n');
 }

@@ -26,10 +26,12 @@ export function PackageSummary({ sessionPackage }: { sessionPackage: SessionPack
         <Text variant="bodyStrong">{formatMoney(price, currency)}</Text>
       </Row>
       <CreditMeter totalCount={totalSessions} usedCount={usedSessions} bookedCount={bookedCount} />
-      <Text variant="secondary" color={isExpiringSoon(sessionPackage, today) ? 'warning' : 'onSurfaceVariant'}>
-        {formatExpiry(expiresOn, today)}
-        {isActive && ` · ${formatDaysUntil(expiresOn, today)}`}
-      </Text>
+      {!sessionPackage.cancelled && (
+        <Text variant="secondary" color={isExpiringSoon(sessionPackage, today) ? 'warning' : 'onSurfaceVariant'}>
+          {formatExpiry(expiresOn, today)}
+          {isActive && ` · ${formatDaysUntil(expiresOn, today)}`}
+        </Text>
+      )}
     </Column>
   );
 }

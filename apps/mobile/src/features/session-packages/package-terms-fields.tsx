@@ -1,9 +1,10 @@
 import { getExpiryDate } from '@tutor/domain';
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import { FormTextField } from '../../forms';
-import { Column, DateRow, Row, RowGroup, Text } from '../../ui';
+import { Column, DateRow, Row, RowGroup, SPACING, Text } from '../../ui';
 import { useDisplay } from '../../workspace';
 import { CurrencyRow } from './currency-row';
 import { coverageSchema, type PackageFormControl } from './package-schema';
@@ -55,7 +56,7 @@ export function PackageTermsFields({ control, isCurrencyLocked = false }: Packag
           />
         </RowGroup>
         {isCurrencyLocked && (
-          <Text variant="secondary" color="onSurfaceVariant">
+          <Text variant="secondary" color="onSurfaceVariant" style={styles.hint}>
             Payments were recorded in this currency. To change it, delete them first.
           </Text>
         )}
@@ -79,3 +80,5 @@ export function PackageTermsFields({ control, isCurrencyLocked = false }: Packag
     </>
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingHorizontal: SPACING.xs } });
