@@ -1,5 +1,5 @@
 import {
-  formatMonthDay,
+  formatLocalDate,
   formatRelativeInstant,
   getLocalDate,
   MESSAGE_KIND_LABELS,
@@ -47,9 +47,9 @@ export function MessageCard({ message, onOpenActions }: MessageCardProps): React
 }
 
 function LinkButtons({ message }: { message: Message }): ReactElement | null {
-  const { timeZone, today } = useDisplay();
+  const { timeZone } = useDisplay();
   const { session, video } = findMessageLinks(useReplica(), message);
-  const formatDate = (instant: Instant): string => formatMonthDay(getLocalDate(instant, timeZone), today);
+  const formatDate = (instant: Instant): string => formatLocalDate(getLocalDate(instant, timeZone), 'MMM D');
 
   if (!session && !video) return null;
   return (

@@ -4,6 +4,7 @@ import { createMessage } from '../../../../server/test/record-factories';
 
 const MIA_ID = getDemoStudentId('Mia Torres');
 const THREAD_PATH = `/students/${MIA_ID}?tab=thread`;
+const LONG_BODY = 'The toss drifts left in the second set, so the second serve loses its kick. '.repeat(6);
 
 async function createLinkedMessage({ client }) {
   const findRowId = async (table) => (await fetchRows(client, table)).find(({ studentId }) => studentId === MIA_ID)?.id;
@@ -45,6 +46,26 @@ export const scenes = [
     },
   },
   {
+    name: 'thread-no-results',
+    phoneOptions: {},
+    async prepare(phone) {
+      const { studentId } = await createMessage(phone.client);
+      await phone.openPath(`/students/${studentId}?tab=thread`);
+      await phone.page.getByRole('radio', { name: 'Plans' }).click();
+    },
+  },
+  {
+    name: 'thread-long-text-waiting-to-sync',
+    async prepare(phone) {
+      await phone.openPath(THREAD_PATH);
+      await phone.pressButton('Add to thread');
+      await phone.setConnected(false);
+      await phone.page.getByLabel('Message', { exact: true }).fill(LONG_BODY);
+      await phone.pressButton('Save note');
+      await scrollToThread(phone);
+    },
+  },
+  {
     name: 'thread-message-actions',
     async prepare(phone) {
       await phone.openPath(THREAD_PATH);
@@ -79,4 +100,12 @@ export const scenes = [
       await phone.pressButton('Session, None');
     },
   },
+  {
+    name: 'message-editor-video-picker',
+    async prepare(phone) {
+      await phone.openPath(`/messages/${(await createLinkedMessage(phone)).id}/edit`);
+      await phone.pressButton(/^Video,/);
+    },
+  },
+  { name: 'message-not-found', phoneOptions: {}, prepare: (phone) => phone.openPath('/messages/unknown/edit') },
 ];
