@@ -1,7 +1,7 @@
 import type { Row, RowChange, RowDelete, RowReference, RowUpdate, TableName } from '@tutor/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { ApiError } from '../http/api-error';
-import type { SyncColumns } from './schema';
+import type { AccountScope, SyncColumns } from './schema';
 import type { WriteTransaction } from './write-transaction';
 
 // Keeps one INSERT below PostgreSQL's limit of 65,535 parameters.
@@ -59,6 +59,17 @@ async function saveUpdate(transaction: WriteTransaction, update: RowUpdate): Pro
   assertEditIsLater(transaction, update, previousRow);
   const overwrittenFields = Object.fromEntries(Object.keys(update.fields).map((name) => [name, previousRow[name]]));
   transaction.overwrittenEdits.push({ table: update.table, id: update.id, overwrittenFields });
+  await clearEditingClient(transaction, update);
+}
+
+/** The row still holds fields of the other client's edit, so this client's next queued edit must conflict too. */
+async function clearEditingClient(
+  { database, professionalId }: AccountScope,
+  { table, id }: RowReference,
+): Promise<void> {
+  await sql`
+    update ${sql.table(table)} set updated_by_client_id = null where professional_id = ${professionalId} and id = ${id}
+  `.execute(database);
 }
 
 async function saveDeletion(transaction: WriteTransaction, deletion: RowDelete): Promise<void> {

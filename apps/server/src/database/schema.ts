@@ -8,6 +8,7 @@ export type SyncColumns = {
   /** `editedVersion`, `updatedAt` and `updatedByClientId` describe the last edit by a user. */
   editedVersion: number;
   updatedAt: Instant;
+  /** Null when the writer had no client id, or when its edit won a conflict. */
   updatedByClientId: string | null;
 };
 
