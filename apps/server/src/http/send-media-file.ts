@@ -1,3 +1,4 @@
+import { finished } from 'node:stream';
 import type { Context } from 'koa';
 import send from 'send';
 import { ApiError } from './api-error';
@@ -12,7 +13,8 @@ export function sendMediaFile(ctx: Context, { mediaDirectory, storageKey, conten
   // A signed URL is its own credential, so a page of any origin may embed it.
   ctx.set('Cross-Origin-Resource-Policy', 'cross-origin');
   return new Promise((resolve, reject) => {
-    ctx.res.once('close', () => {
+    // Unlike a `close` listener, `finished` also reports a client that has already disconnected.
+    finished(ctx.res, () => {
       ctx.respond = false;
       resolve();
     });
