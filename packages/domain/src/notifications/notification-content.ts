@@ -44,7 +44,7 @@ export function getDueExpiryNotice(
   return {
     kind: 'package_expiring',
     title: `${studentName}'s package expires ${formatMonthDay(expiresOn, today)}`,
-    body: `${name} has ${formatCount(getRemainingCredits(sessionPackage), 'unused session')}.`,
+    body: `${name} · ${getRemainingCredits(sessionPackage)} unused`,
     targetType: 'package',
     targetId: id,
   };
@@ -61,7 +61,7 @@ export function getDueLastCreditNotice(
   return {
     kind: 'package_expiring',
     title: `${studentName} has 1 session left`,
-    body: `${sessionPackage.name} is almost used up. Offer a renewal.`,
+    body: `${sessionPackage.name} · Renew soon`,
     targetType: 'package',
     targetId: sessionPackage.id,
   };

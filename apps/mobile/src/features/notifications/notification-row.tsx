@@ -1,5 +1,5 @@
 import type { Notification, NotificationKind } from '@tutor/domain';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Clock from 'lucide-react-native/icons/clock';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -26,7 +26,7 @@ import { formatNotificationTitle, formatReceivedAt } from './notification-text';
 const KIND_BADGES: Record<NotificationKind, { icon: IconSource; tone: Tone }> = {
   reminder: { icon: Clock, tone: 'primary' },
   package_expiring: { icon: Ticket, tone: 'warning' },
-  approval: { icon: CircleCheck, tone: 'primary' },
+  approval: { icon: CircleUserRound, tone: 'primary' },
   upload: { icon: Video, tone: 'info' },
   operational: { icon: Megaphone, tone: 'info' },
 };
@@ -42,27 +42,38 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const receivedText = formatReceivedAt(createdAt, display);
   return (
     <RowContainer onPress={onPress} accessibilityLabel={`${read ? '' : 'Unread: '}${title}. ${body} ${receivedText}`}>
-      <IconBadge icon={targetType === 'student' ? Users : icon} tone={read ? 'neutral' : tone} />
+      <View style={styles.badge}>
+        <IconBadge icon={targetType === 'student' ? Users : icon} tone={read ? 'neutral' : tone} />
+        {!read && <View style={styles.unreadDot} />}
+      </View>
       <Column grow gap="xxs">
-        <Row align="flex-start">
-          <Text style={[styles.title, !read && styles.unreadTitle]}>{title}</Text>
-          <Row>
-            <Text variant="secondary" color="onSurfaceVariant" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-              {receivedText}
-            </Text>
-            {!read && <View style={styles.unreadDot} />}
-          </Row>
+        <Text style={!read && styles.unreadTitle}>{title}</Text>
+        <Row gap="md" align="baseline">
+          <Text variant="secondary" color="onSurfaceVariant" numberOfLines={3} style={styles.body}>
+            {body}
+          </Text>
+          <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            {receivedText}
+          </Text>
         </Row>
-        <Text variant="secondary" color="onSurfaceVariant" numberOfLines={3}>
-          {body}
-        </Text>
       </Column>
     </RowContainer>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  title: { flex: 1 },
+  badge: { alignSelf: 'flex-start' },
+  body: { flex: 1 },
   unreadTitle: { fontFamily: FONT_FAMILIES.bold },
-  unreadDot: { width: 8, height: 8, borderRadius: RADII.full, backgroundColor: colors.primary },
+  unreadDot: {
+    position: 'absolute',
+    top: -4,
+    right: -4,
+    width: 14,
+    height: 14,
+    borderRadius: RADII.full,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.primary,
+  },
 }));
