@@ -5,7 +5,7 @@ const MESSAGES_BY_CODE: Readonly<Record<string, string>> = {
   account_not_approved: "Your account's status doesn't allow this right now.",
   body_too_large: 'This is too large to save. Shorten it and try again.',
   duplicate_id: 'This was already saved.',
-  edit_conflict: 'A newer edit from another device was kept.',
+  edit_conflict: 'Another device edited this later.',
   internal_error: "The server couldn't save this. Try again in a moment.",
   invalid_input: "Some of the details aren't valid. Check them and try again.",
   not_found: 'Something this refers to no longer exists.',

@@ -5,8 +5,9 @@ import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 import { useAccount, useAccountManager } from '../../account/account-context';
 import { hasErrorCode } from '../../api/errors';
-import { FormTextField, SubmitButton, useFormSubmission } from '../../forms';
+import { FormTextField, useFormSubmission } from '../../forms';
 import { Screen, ScreenHeader, ScreenIntro } from '../../ui';
+import { AuthSubmitButton } from '../auth/auth-submit-button';
 import { usePasswordFieldProps } from '../auth/credential-field-props';
 import { currentPasswordSchema } from '../auth/schemas';
 import { ConnectionBanner } from '../profile/connection-banner';
@@ -36,14 +37,14 @@ export function DeletionRequestForm(): ReactElement {
   return (
     <Screen
       header={<ScreenHeader />}
-      footer={<SubmitButton submission={submission} label="Request deletion" variant="destructive" />}
+      footer={<AuthSubmitButton submission={submission} label="Request deletion" variant="destructive" />}
     >
       <ConnectionBanner message="Connect to send this request." />
       <ScreenIntro
         icon={Trash}
         tone="error"
         title="Delete your account"
-        message="You can withdraw the request until we process it. After that, nothing can be recovered."
+        message="You can change your mind until we process the request. After that, it's permanent."
       />
       <DeletionScope />
       <FormTextField

@@ -6,7 +6,9 @@ import type { ReactElement } from 'react';
 import { IconBadge, ListRow, RowGroup, type IconSource, type Tone } from '../../ui';
 import { MENU_ICON_SIZE } from '../more/menu-row';
 
-export function ApplicationSteps({ professional }: { professional: Professional }): ReactElement {
+type ApplicationStepsProps = { professional: Professional; onEditProfile: () => void };
+
+export function ApplicationSteps({ professional, onEditProfile }: ApplicationStepsProps): ReactElement {
   const { email, bio, disciplines } = professional;
   const isProfileComplete = bio !== '' && disciplines.length > 0;
   return (
@@ -20,6 +22,7 @@ export function ApplicationSteps({ professional }: { professional: Professional 
           tone="info"
           title="Complete your profile"
           subtitle="Add what you teach and a short bio"
+          onPress={onEditProfile}
         />
       )}
       <StepRow icon={Hourglass} tone="neutral" title="Review by our team" subtitle="Pending" />
@@ -27,8 +30,8 @@ export function ApplicationSteps({ professional }: { professional: Professional 
   );
 }
 
-type StepRowProps = { icon: IconSource; tone?: Tone; title: string; subtitle: string };
+type StepRowProps = { icon: IconSource; tone?: Tone; title: string; subtitle: string; onPress?: () => void };
 
-function StepRow({ icon, tone, ...textProps }: StepRowProps): ReactElement {
-  return <ListRow {...textProps} leading={<IconBadge icon={icon} tone={tone} size={MENU_ICON_SIZE} />} />;
+function StepRow({ icon, tone, ...rowProps }: StepRowProps): ReactElement {
+  return <ListRow {...rowProps} leading={<IconBadge icon={icon} tone={tone} size={MENU_ICON_SIZE} />} />;
 }

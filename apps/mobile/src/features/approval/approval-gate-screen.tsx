@@ -6,23 +6,12 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../account/account-context';
-import {
-  Button,
-  Card,
-  Column,
-  Row,
-  RowGroup,
-  Screen,
-  ScreenIntro,
-  Section,
-  Text,
-  type ScreenIntroProps,
-} from '../../ui';
-import { AccountDeletionRow } from '../account-deletion/account-deletion-row';
+import { Button, Card, Column, Row, Screen, ScreenIntro, Section, Text, type ScreenIntroProps } from '../../ui';
 import { BrandHeader } from '../auth/brand-header';
 import { useSignOut } from '../auth/use-sign-out';
 import { PushPermissionBanner } from '../notifications/push-permission-banner';
 import { ConnectionBanner } from '../profile/connection-banner';
+import { AccountDeletionLink } from './account-deletion-link';
 import { ApplicationSteps } from './application-steps';
 import { useStatusPolling } from './use-status-polling';
 
@@ -31,7 +20,7 @@ const INTRODUCTIONS: Record<Exclude<AccountStatus, 'approved'>, ScreenIntroProps
     icon: Hourglass,
     tone: 'warning',
     title: 'Your account is under review',
-    message: "Your schedule opens here as soon as you're approved. Meanwhile, tell us about yourself.",
+    message: "Thank you for applying. Your schedule opens here as soon as you're approved.",
   },
   rejected: {
     icon: CircleX,
@@ -51,6 +40,7 @@ export function ApprovalGateScreen(): ReactElement | null {
   const { professional } = useAccount();
   const { status, statusReason } = professional;
   const { openSignOutSheet, signOutSheet } = useSignOut();
+  const openProfile = (): void => router.push('/approval/profile');
   useStatusPolling();
 
   // The root layout is replacing this screen with the tabs.
@@ -61,20 +51,20 @@ export function ApprovalGateScreen(): ReactElement | null {
       footer={
         <Row align="stretch">
           <Button grow variant="neutral" label="Sign out" onPress={openSignOutSheet} />
-          {PROFILE_EDITING_STATUSES.includes(status) && (
-            <Button grow label="Edit profile" onPress={() => router.push('/approval/profile')} />
-          )}
+          {PROFILE_EDITING_STATUSES.includes(status) && <Button grow label="Edit profile" onPress={openProfile} />}
         </Row>
       }
     >
       <ConnectionBanner message="This is your last known status." />
-      <Column gap="lg" justify="center" style={styles.status}>
-        <ScreenIntro align="center" {...INTRODUCTIONS[status]} />
+      <Column gap="xl" justify="center" style={styles.status}>
+        <Column style={styles.introduction}>
+          <ScreenIntro align="center" {...INTRODUCTIONS[status]} />
+        </Column>
         {status === 'pending' && (
-          <>
-            <ApplicationSteps professional={professional} />
+          <Column gap="sm">
+            <ApplicationSteps professional={professional} onEditProfile={openProfile} />
             <PushPermissionBanner reason="We'll tell you when you're approved." />
-          </>
+          </Column>
         )}
         {statusReason !== null && (
           <Section title="Reason">
@@ -84,13 +74,11 @@ export function ApprovalGateScreen(): ReactElement | null {
           </Section>
         )}
       </Column>
-      <RowGroup>
-        <AccountDeletionRow onPress={() => router.push('/approval/account-deletion')} />
-      </RowGroup>
+      <AccountDeletionLink />
 
       {signOutSheet}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ status: { flexGrow: 1 } });
+const styles = StyleSheet.create({ status: { flexGrow: 1 }, introduction: { alignSelf: 'center', maxWidth: 328 } });

@@ -28,7 +28,7 @@ export function SignOutSheet({ unsentWork, onClose }: SignOutSheetProps): ReactE
     onClose();
     const isConfirmed = await requestConfirmation({
       title: 'Discard unsent work?',
-      message: `This deletes the only copy of: ${unsentItems.map(({ title }) => title).join(', ')}.`,
+      message: `This deletes the only copy of ${unsentItems.map(({ title }) => title).join(', ')}.`,
       confirmLabel: 'Discard and sign out',
       isDestructive: true,
     });
@@ -47,8 +47,11 @@ export function SignOutSheet({ unsentWork, onClose }: SignOutSheetProps): ReactE
             label={hasUnsentWork ? 'Keep it and sign out' : 'Sign out'}
             onPress={() => runAction(() => accountManager.signOut())}
           />
-          {hasUnsentWork && <Button variant="danger" label="Discard it" onPress={() => runAction(discardAndSignOut)} />}
           <Button variant="neutral" label="Stay signed in" onPress={onClose} />
+          {/* Last, so that a double tap reaches the confirmation's Cancel button. */}
+          {hasUnsentWork && (
+            <Button variant="danger" label="Discard it and sign out" onPress={() => runAction(discardAndSignOut)} />
+          )}
         </>
       }
     >

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { TEST_NOW } from '../../../../server/test/fake-clock';
 import { setUpApp } from '../../../test/set-up-app';
 import { submitSignIn } from '../../../test/sign-in-actions';
@@ -47,6 +47,15 @@ test('names the unsent edits, drafts and videos', async () => {
   );
 });
 
+test('puts Discard last, where its confirmation has Cancel', async () => {
+  await createPhoneWithUnsentWork();
+
+  await pressButton('Sign out');
+
+  const buttons = within(await screen.findByLabelText('Sign out?')).getAllByRole('button');
+  expect(buttons.at(-1)).toHaveAccessibleName('Discard it and sign out');
+});
+
 test('keeps unsent work for the next sign-in', async () => {
   const phone = await createPhoneWithUnsentWork();
   await pressButton('Sign out');
@@ -63,7 +72,7 @@ test('keeps unsent work for the next sign-in', async () => {
 test('leaves nothing of the account on the phone after Discard', async () => {
   const { adapters } = await createPhoneWithUnsentWork();
   await pressButton('Sign out');
-  await pressButton('Discard it');
+  await pressButton('Discard it and sign out');
 
   await pressButton('Discard and sign out');
 

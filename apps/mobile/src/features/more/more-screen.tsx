@@ -39,8 +39,8 @@ export function MoreScreen(): ReactElement {
         <SyncStatusRow />
       </RowGroup>
       <RowGroup>
-        <AccountDeletionRow onPress={() => router.push('/account-deletion')} />
         <MenuRow icon={LogOut} tone="neutral" title="Sign out" onPress={openSignOutSheet} />
+        <AccountDeletionRow onPress={() => router.push('/account-deletion')} />
       </RowGroup>
       {signOutSheet}
     </Screen>

@@ -4,9 +4,22 @@ import Images from 'lucide-react-native/icons/images';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { useAdapters } from '../../adapters/adapters-context';
 import type { PhotoSource } from '../../adapters/photo/photo-adapters';
-import { ActionSheet, Button, Column, PermissionDeniedState, Sheet, type SheetAction } from '../../ui';
+import {
+  ActionSheet,
+  Column,
+  Icon,
+  PermissionDeniedState,
+  RADII,
+  Row,
+  Sheet,
+  SPACING,
+  Text,
+  Touchable,
+  type SheetAction,
+} from '../../ui';
 import { ProfilePhoto } from './profile-photo';
 import type { ProfileControl } from './profile-schema';
 
@@ -16,6 +29,7 @@ export function PhotoField({ control }: { control: ProfileControl }): ReactEleme
   const { value, onChange } = useController({ control, name: 'photo' }).field;
   const [openSheet, setOpenSheet] = useState<'actions' | 'denied' | null>(null);
   const hasPhoto = value.photoKey !== null || value.pickedUri !== null;
+  const label = hasPhoto ? 'Change photo' : 'Add photo';
   const closeSheet = (): void => setOpenSheet(null);
   const removePhoto = (): void => onChange({ photoKey: null, pickedUri: null });
 
@@ -33,14 +47,15 @@ export function PhotoField({ control }: { control: ProfileControl }): ReactEleme
 
   return (
     <Column align="center">
-      <ProfilePhoto size={88} {...value} />
-      <Button
-        compact
-        variant="text"
-        icon={Camera}
-        label={hasPhoto ? 'Change photo' : 'Add photo'}
-        onPress={() => setOpenSheet('actions')}
-      />
+      <Touchable aria-label={label} onPress={() => setOpenSheet('actions')} style={styles.button}>
+        <ProfilePhoto size={88} {...value} />
+        <Row>
+          <Icon icon={Camera} size={18} color="primary" />
+          <Text variant="label" color="primary">
+            {label}
+          </Text>
+        </Row>
+      </Touchable>
       {openSheet === 'actions' && <ActionSheet title="Your photo" actions={actions} onClose={closeSheet} />}
       {openSheet === 'denied' && (
         <Sheet title="Your photo" onClose={closeSheet}>
@@ -54,3 +69,13 @@ export function PhotoField({ control }: { control: ProfileControl }): ReactEleme
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.card,
+  },
+});

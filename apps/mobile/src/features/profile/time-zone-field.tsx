@@ -23,7 +23,7 @@ export function TimeZoneField({ control }: { control: ProfileControl }): ReactEl
           icon={Info}
           tone="info"
           title="Booked sessions don't move."
-          message={`They'll show in ${getTimeZoneLabel(value)} time. Your weekly hours keep their clock times.`}
+          message={`They'll show in ${getTimeZoneLabel(value)} time. Weekly hours stay the same.`}
         />
       )}
       {isOpen && <TimeZoneSheet timeZone={value} onSelect={onChange} onClose={() => setIsOpen(false)} />}

@@ -44,6 +44,16 @@ export const scenes = [
   },
   { name: 'deletion', phoneOptions: {}, isPopulated: true, prepare: (phone) => phone.openPath('/account-deletion') },
   {
+    name: 'gate-profile-complete',
+    phoneOptions: { status: 'pending', email: 'marta@example.com' },
+    async prepare(phone) {
+      await phone.page.evaluate(() => localStorage.setItem('preview-push-permission', 'askable'));
+      await phone.client.patch('/v1/me', { bio: 'Maths teacher', disciplines: ['Algebra', 'Calculus'] });
+      await phone.openPath('/');
+      await phone.page.getByText('Profile complete').waitFor();
+    },
+  },
+  {
     name: 'gate-rejected',
     phoneOptions: {
       status: 'rejected',
@@ -75,6 +85,16 @@ export const scenes = [
     },
   },
   {
+    name: 'deletion-offline',
+    phoneOptions: {},
+    async prepare(phone) {
+      await phone.openPath('/account-deletion');
+      await phone.setConnected(false);
+      await fillField(phone, 'Confirm with your password', phone.account.password);
+      await phone.pressButton('Request deletion');
+    },
+  },
+  {
     name: 'deletion-requested',
     phoneOptions: { email: 'grace@example.com' },
     async prepare(phone) {
@@ -93,6 +113,15 @@ export const scenes = [
     async prepare(phone) {
       await addStudentOffline(phone);
       await phone.pressButton('Sign out');
+    },
+  },
+  {
+    name: 'sign-out-discard',
+    phoneOptions: { email: 'dw@example.com' },
+    async prepare(phone) {
+      await addStudentOffline(phone);
+      await phone.pressButton('Sign out');
+      await phone.pressButton('Discard it and sign out');
     },
   },
   {
@@ -131,6 +160,25 @@ export const scenes = [
     },
   },
   { name: 'profile-time-zones', phoneOptions: { timezone: 'Africa/Accra' }, prepare: openTimeZoneSheet },
+  {
+    name: 'profile-time-zones-no-matches',
+    phoneOptions: {},
+    async prepare(phone) {
+      await openTimeZoneSheet(phone);
+      await fillField(phone, 'Search by city or country', 'Narnia');
+    },
+  },
+  {
+    name: 'profile-saving',
+    async prepare(phone) {
+      await phone.openPath('/profile');
+      await fillField(phone, 'Session types', 'Group clinic');
+      await phone.pressButton('Add session type');
+      await phone.page.getByText('Group clinic').scrollIntoViewIfNeeded();
+      await phone.page.route('**/v1/me', () => undefined);
+      await phone.pressButton('Save profile');
+    },
+  },
   {
     name: 'profile-field-errors',
     phoneOptions: {},
