@@ -46,7 +46,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.outlineVariant,
   },
-  day: { flex: 1, alignItems: 'center', gap: SPACING.xxs, paddingBottom: SPACING.sm, borderRadius: RADII.chip },
+  day: { flex: 1, alignItems: 'center', gap: SPACING.xxs, paddingVertical: SPACING.sm, borderRadius: RADII.chip },
   dayNumber: { width: 30, height: 30, alignItems: 'center', justifyContent: 'center' },
   todayNumber: { borderRadius: RADII.full, backgroundColor: colors.primary },
   count: { paddingHorizontal: 7, paddingVertical: 1, borderRadius: RADII.full, backgroundColor: colors.surfaceVariant },

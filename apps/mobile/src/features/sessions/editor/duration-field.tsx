@@ -83,5 +83,5 @@ function DurationSheet({ durationMin, onChange, onClose }: DurationFieldProps & 
   );
 }
 
-// The minimum width stops the five chips from shifting when the selected one gains its unit.
+// The minimum width keeps the five chips about equal, although the selected one has a longer label.
 const styles = StyleSheet.create({ cell: { flexGrow: 1, minWidth: '17.5%' } });
