@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, type ReactElement } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { GroupedRow } from './card';
 import { FLOATING_BUTTON_CLEARANCE } from './floating-button';
 import { ListCell } from './list-cell';
@@ -25,6 +25,7 @@ export type CardListProps<Item> = {
   minContentHeight?: number;
   refreshing?: boolean;
   onRefresh?: () => void;
+  onScroll?: ScrollViewProps['onScroll'];
 };
 
 /** The virtualised list of a screen, with the screen's margins and room for a floating button. */
@@ -72,6 +73,7 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
       contentContainerStyle={[styles.content, { minHeight: props.minContentHeight }]}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      onScroll={props.onScroll}
       // The default keeps the scroll position, which hides a row added at the top.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={

@@ -47,7 +47,7 @@ const useStyles = createThemedStyles((colors) => ({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 56,
+    minWidth: 60,
     minHeight: MIN_TOUCH_SIZE,
     padding: 3,
     borderRadius: RADII.chip,
@@ -56,7 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 8,
+    paddingHorizontal: 2,
     borderRadius: RADII.chip - 3,
   },
   selectedThumb: { backgroundColor: colors.surface, boxShadow: `0 1px 2px ${colors.shadow}` },
