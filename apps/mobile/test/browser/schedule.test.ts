@@ -41,7 +41,7 @@ function waitForMountedButton(name) {
 function waitForVisibleBox(name) {
   return waitUntil(async () => {
     const box = await locateButton(name).boundingBox();
-    return box.x >= 0 && box.x + box.width <= phone.page.viewportSize().width && box;
+    return box !== null && box.x >= 0 && box.x + box.width <= phone.page.viewportSize().width && box;
   });
 }
 
@@ -52,6 +52,8 @@ function readTitle() {
 async function openWeek() {
   await phone.openPath('/');
   await phone.page.getByRole('tab', { name: 'Week' }).tap();
+  // The grid scrolls to the morning after its first layout.
+  await waitUntil(async () => (await waitForVisibleBox('Book on Tuesday, January 12')).y < 0);
 }
 
 test('swiping left shows the next day', async () => {
