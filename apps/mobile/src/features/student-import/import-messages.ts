@@ -29,7 +29,7 @@ export function describeFileError(error: ImportFileError, fileName: string): { t
   switch (error.cause) {
     case 'not_utf8':
       return {
-        title: "This file isn't UTF-8 text",
+        title: "Can't read this kind of file",
         message: `Open ${fileName} in Excel and choose Save As, then CSV UTF-8. In Google Sheets or Numbers, export it as CSV.`,
       };
     case 'too_large':

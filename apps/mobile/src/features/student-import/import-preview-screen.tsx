@@ -9,6 +9,7 @@ import { CandidateList } from './candidate-list';
 import { ColumnList } from './column-list';
 import { ImportFooter } from './import-footer';
 import { buildImportPreview, type ImportCandidate, type ImportPreview } from './import-preview';
+import { SelectionBar } from './selection-bar';
 
 const TABS = [
   { value: 'students', label: 'Students' },
@@ -42,12 +43,24 @@ export function ImportPreviewScreen(props: ImportPreviewScreenProps): ReactEleme
     setSelectionByLineNumber({ ...selectionByLineNumber, [candidate.lineNumber]: !isSelected(candidate) });
   }
 
+  function setAllSelected(value: boolean): void {
+    setSelectionByLineNumber(Object.fromEntries(preview.candidates.map(({ lineNumber }) => [lineNumber, value])));
+  }
+
+  const selectedCandidates = preview.candidates.filter(isSelected);
   const header = (
     <Column gap="md">
       <RowGroup>
         <ListRow title={fileName} subtitle={describePreview(preview)} leading={<IconBadge icon={FileSpreadsheet} />} />
       </RowGroup>
       <SegmentedControl options={TABS} value={tab} onChange={setTab} />
+      {tab === 'students' && preview.candidates.length > 1 && (
+        <SelectionBar
+          selectedCount={selectedCandidates.length}
+          totalCount={preview.candidates.length}
+          onSetAll={setAllSelected}
+        />
+      )}
     </Column>
   );
 
@@ -61,7 +74,7 @@ export function ImportPreviewScreen(props: ImportPreviewScreenProps): ReactEleme
           action={<IconButton icon={FolderOpen} label="Change file" disabled={isChangingFile} onPress={onChangeFile} />}
         />
       }
-      footer={<ImportFooter selectedCandidates={preview.candidates.filter(isSelected)} hasNames={hasNames} />}
+      footer={<ImportFooter selectedCandidates={selectedCandidates} hasNames={hasNames} />}
     >
       {tab === 'students' ? (
         <CandidateList preview={preview} header={header} isSelected={isSelected} onToggle={toggleCandidate} />

@@ -74,6 +74,23 @@ test('a deselected student is not imported', async () => {
   await waitFor(async () => expect(await fetchRows(phone.client, 'students')).toMatchObject([{ name: 'Luca Torres' }]));
 });
 
+test('Deselect all clears the selection', async () => {
+  await chooseFile(await openImport(), SIBLINGS_CSV);
+
+  await pressButton('Deselect all');
+
+  expect(screen.getByRole('button', { name: 'No students selected' })).toBeDisabled();
+});
+
+test('Select all selects every student again', async () => {
+  await chooseFile(await openImport(), SIBLINGS_CSV);
+  await pressButton('Deselect all');
+
+  await pressButton('Select all');
+
+  expect(screen.getByRole('button', { name: 'Import 2 students' })).toBeEnabled();
+});
+
 test('unrecognised columns can be mapped by hand', async () => {
   const phone = await openImport();
   await chooseFile(phone, 'Élève;Classe\nChloé;5e');
