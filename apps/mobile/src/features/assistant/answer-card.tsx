@@ -3,7 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { useAdapters } from '../../adapters/adapters-context';
-import { Button, Card, Row, Text, useOverlays } from '../../ui';
+import { Button, Card, Column, Row, Text, useOverlays } from '../../ui';
 import { openSessionEditor } from './open-session-editor';
 import { SaveNoteButton } from './save-note-button';
 
@@ -18,12 +18,14 @@ export function AnswerCard({ turn }: { turn: AssistantTurn }): ReactElement {
 
   return (
     <Card>
-      <Text>{turn.content}</Text>
-      <Row wrap gap="xs">
-        <Button compact variant="neutral" icon={Copy} label="Copy" onPress={() => runAction(copyAnswer)} />
-        <SaveNoteButton turn={turn} />
-        <Button compact variant="neutral" icon={CalendarPlus} label="Book" onPress={() => openSessionEditor(turn)} />
-      </Row>
+      <Column gap="md">
+        <Text>{turn.content}</Text>
+        <Row wrap>
+          <Button compact variant="neutral" icon={Copy} label="Copy" onPress={() => runAction(copyAnswer)} />
+          <SaveNoteButton turn={turn} />
+          <Button compact variant="neutral" icon={CalendarPlus} label="Book" onPress={() => openSessionEditor(turn)} />
+        </Row>
+      </Column>
     </Card>
   );
 }

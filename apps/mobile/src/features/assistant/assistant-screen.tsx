@@ -32,6 +32,7 @@ export function AssistantScreen(): ReactElement {
     lastTurn !== undefined &&
     (lastTurn.contextStudentId !== contextIds.contextStudentId ||
       lastTurn.contextSessionId !== contextIds.contextSessionId);
+  const showsSuggestions = hasNewContext && canSend && unansweredPrompt === null && composerText === '';
 
   function sendPrompt(content: string): void {
     listRef.current?.scrollToOffset({ offset: 0 });
@@ -81,10 +82,8 @@ export function AssistantScreen(): ReactElement {
         ) : (
           emptyState
         )}
-        {hasNewContext && canSend && !pendingExchange && composerText === '' && (
-          <StarterPromptChips contextRows={contextRows} onSelect={sendPrompt} />
-        )}
         <Composer
+          suggestions={showsSuggestions && <StarterPromptChips contextRows={contextRows} onSelect={sendPrompt} />}
           contextChip={<ContextChip contextRows={contextRows} selectContext={selectContext} />}
           text={composerText}
           canSend={canSend}

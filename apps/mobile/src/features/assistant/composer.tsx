@@ -19,11 +19,11 @@ import {
 } from '../../ui';
 import { useIsOnline } from '../../workspace';
 
-const BOTTOM_MARGIN = SPACING.sm;
-
 const promptSchema = createTextSchema(LIMITS.maxTextLength);
 
 type ComposerProps = {
+  /** Shown above the composer's box. */
+  suggestions: ReactNode;
   contextChip: ReactNode;
   text: string;
   canSend: boolean;
@@ -31,36 +31,40 @@ type ComposerProps = {
   onSend: () => void;
 };
 
-export function Composer({ contextChip, text, canSend, onChangeText, onSend }: ComposerProps): ReactElement {
+export function Composer(props: ComposerProps): ReactElement {
+  const { suggestions, contextChip, text, canSend, onChangeText, onSend } = props;
   const styles = useStyles();
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
   const { issues } = v.safeParse(promptSchema, text);
   return (
-    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.composer}>
-      <SnackbarInset height={insets.bottom + TAB_BAR_HEIGHT + BOTTOM_MARGIN + height} />
-      {contextChip}
-      <Row align="flex-end">
-        <BareInput
-          aria-label="Ask the assistant"
-          placeholder={isOnline ? 'Ask about notes or times' : 'Available when online'}
-          multiline
-          editable={isOnline}
-          value={text}
-          onChangeText={onChangeText}
-          style={styles.input}
-        />
-        <IconButton
-          icon={ArrowUp}
-          label="Send"
-          color="onPrimary"
-          fill="primary"
-          disabled={!canSend || text.trim() === '' || issues !== undefined}
-          onPress={onSend}
-        />
-      </Row>
-      <FieldError message={issues?.[0].message} />
+    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <SnackbarInset height={insets.bottom + TAB_BAR_HEIGHT + height} />
+      {suggestions}
+      <View style={styles.composer}>
+        {contextChip}
+        <Row align="flex-end">
+          <BareInput
+            aria-label="Ask the assistant"
+            placeholder={isOnline ? 'Ask about notes or times' : 'Available when online'}
+            multiline
+            editable={isOnline}
+            value={text}
+            onChangeText={onChangeText}
+            style={styles.input}
+          />
+          <IconButton
+            icon={ArrowUp}
+            label="Send"
+            color="onPrimary"
+            fill="primary"
+            disabled={!canSend || text.trim() === '' || issues !== undefined}
+            onPress={onSend}
+          />
+        </Row>
+        <FieldError message={issues?.[0].message} />
+      </View>
     </View>
   );
 }
@@ -68,7 +72,7 @@ export function Composer({ contextChip, text, canSend, onChangeText, onSend }: C
 const useStyles = createThemedStyles((colors) => ({
   composer: {
     marginHorizontal: SPACING.lg,
-    marginBottom: BOTTOM_MARGIN,
+    marginBottom: SPACING.sm,
     paddingHorizontal: SPACING.sm,
     paddingTop: SPACING.xxs,
     paddingBottom: SPACING.sm,

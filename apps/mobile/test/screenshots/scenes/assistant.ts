@@ -88,6 +88,22 @@ export const scenes = [
     },
   },
   {
+    name: 'assistant-times-passed-and-prompt-too-long',
+    async prepare(phone) {
+      await createExchange(phone, 'Find an hour today in the morning');
+      await phone.openPath(MIA_PATH);
+      await phone.page.getByLabel('Ask the assistant').fill('Held 12-ball backhand rallies. '.repeat(350));
+    },
+  },
+  {
+    name: 'assistant-clear-history',
+    async prepare(phone) {
+      await createExchange(phone, 'Plan the next session');
+      await phone.openPath(MIA_PATH);
+      await phone.pressButton('Clear chat');
+    },
+  },
+  {
     name: 'assistant-loading',
     phoneOptions: {},
     async prepare(phone) {
