@@ -11,6 +11,12 @@ export function waitForPlayer(page) {
   return page.getByRole('button', { name: 'Play', exact: true, disabled: false }).waitFor();
 }
 
+export function waitForThumbnails(page) {
+  return page.waitForFunction(
+    () => document.images.length > 0 && [...document.images].every((image) => image.complete),
+  );
+}
+
 export async function openReview(phone, video) {
   await phone.openPath(`/videos/${video.id}`);
   await waitForPlayer(phone.page);

@@ -1,4 +1,6 @@
 import { getDemoStudentId } from '../../../../server/dev/demo/demo-students';
+import { waitForThumbnails } from '../../browser/video-page';
+import { failStorageWrites } from '../fail-storage-writes';
 
 const RECORDER_PATH = `/videos/record?studentId=${getDemoStudentId('Leo Schäfer')}`;
 
@@ -16,13 +18,14 @@ async function recordClip(phone) {
 export const scenes = [
   { name: 'camera', isPopulated: true, prepare: (phone) => phone.openPath(RECORDER_PATH) },
   {
-    name: 'recording-without-microphone',
+    name: 'recording',
     async prepare(phone) {
-      await openWithDeniedPermission(phone, 'microphone');
+      await phone.openPath(RECORDER_PATH);
       await phone.pressButton('Start recording');
       await phone.page.getByText(/^0:0[2-9]$/).waitFor();
     },
   },
+  { name: 'camera-without-microphone', prepare: (phone) => openWithDeniedPermission(phone, 'microphone') },
   { name: 'camera-denied', prepare: (phone) => openWithDeniedPermission(phone, 'camera') },
   {
     name: 'camera-error',
@@ -48,6 +51,16 @@ export const scenes = [
     },
   },
   {
+    name: 'preview-failed-save',
+    async prepare(phone) {
+      await phone.openPath(RECORDER_PATH);
+      await recordClip(phone);
+      await failStorageWrites(phone.page);
+      await phone.pressButton('Save video');
+      await phone.page.getByRole('button', { name: 'Retry' }).waitFor();
+    },
+  },
+  {
     name: 'preview-unplayable',
     async prepare(phone) {
       await phone.page.route(/portrait-6s/, (route) => route.fulfill({ body: 'truncated' }));
@@ -61,13 +74,14 @@ export const scenes = [
       await phone.openPath(RECORDER_PATH);
       await recordClip(phone);
       await phone.openPath('/videos');
+      await waitForThumbnails(phone.page);
     },
   },
   {
     name: 'recorded-offline',
     async prepare(phone) {
       await phone.openPath('/videos');
-      await phone.page.waitForFunction(() => [...document.images].filter((image) => image.naturalWidth).length >= 4);
+      await waitForThumbnails(phone.page);
       await phone.setConnected(false);
       await phone.pressButton('Record');
       await recordClip(phone);

@@ -15,7 +15,7 @@ export function CameraErrorBanner({ onRetry, onRetryWithoutAudio }: CameraErrorB
       message="A call or another app may be using the camera or microphone, or your phone may be full."
     >
       <Row>
-        <Button compact grow variant="destructive" label="Try again" onPress={onRetry} />
+        <Button compact grow label="Try again" onPress={onRetry} />
         {onRetryWithoutAudio && (
           <Button compact grow variant="neutral" label="Turn sound off" onPress={onRetryWithoutAudio} />
         )}

@@ -90,3 +90,11 @@ test('a double tap on the shutter starts one recording', async () => {
 
   expect(adapters.camera.recordVideo).toHaveBeenCalledTimes(1);
 });
+
+test('the link to Settings is hidden during a recording, which opening it would end', async () => {
+  await openRecorder(app, { hasMicrophone: false });
+
+  await pressButton('Start recording');
+
+  expect(screen.queryByText('Recording without sound.')).not.toBeOnTheScreen();
+});

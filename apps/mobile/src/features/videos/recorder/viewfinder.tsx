@@ -1,6 +1,5 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useAdapters } from '../../../adapters/adapters-context';
 import type { CameraPosition, VideoRecorder } from '../../../adapters/video/video-adapters';
 import { Column, createThemedStyles, RADII, SPACING } from '../../../ui';
@@ -48,7 +47,7 @@ export function Viewfinder({ studentId, hasMicrophone, onRecorded }: ViewfinderP
 
   return (
     <>
-      <View style={styles.frame}>
+      <Column justify={isRecording ? 'flex-start' : 'flex-end'} style={styles.frame}>
         <CameraView
           key={restartCount}
           position={position}
@@ -58,7 +57,7 @@ export function Viewfinder({ studentId, hasMicrophone, onRecorded }: ViewfinderP
         />
         <Column gap="sm" style={styles.overlay}>
           {isRecording && <RecordingTimer />}
-          {!hasAudio && <NoAudioBanner hasMicrophone={hasMicrophone} />}
+          {!hasAudio && !isRecording && <NoAudioBanner hasMicrophone={hasMicrophone} />}
           {hasError && !isRecording && (
             <CameraErrorBanner
               onRetry={restartCamera}
@@ -66,7 +65,7 @@ export function Viewfinder({ studentId, hasMicrophone, onRecorded }: ViewfinderP
             />
           )}
         </Column>
-      </View>
+      </Column>
       <CameraControls
         isReady={recorder !== null}
         isRecording={isRecording}
