@@ -31,5 +31,5 @@ function summarizeLocalUpload({ failureReason }: Video, { uploadState }: LocalVi
 
 function summarizeRemoteUpload({ failureReason }: Video): UploadSummary {
   if (failureReason) return { label: 'Failed', tone: 'error', message: UPLOAD_FAILURE_MESSAGES[failureReason] };
-  return { label: 'Uploading', tone: 'info', message: 'Open the app on the phone that has this video to finish.' };
+  return { label: 'Uploading', tone: 'info', message: 'To finish, open the app on the phone that has it.' };
 }

@@ -2,18 +2,18 @@ import { formatLocalDate, getLocalDate, type Video } from '@tutor/domain';
 import { useState, type ReactElement } from 'react';
 import { CardList, Skeleton } from '../../ui';
 import { useDisplay, useIsReplicaComplete, usePullToRefresh, useReplica } from '../../workspace';
+import type { VideoOrder } from './selectors';
 import { VideoActionsSheet } from './video-actions-sheet';
 import { VideoRow } from './video-row';
 
 type VideoListProps = {
   videos: readonly Video[];
-  /** Leave it out for the videos of one student. */
-  sectionsBy?: 'date' | 'student';
+  order: VideoOrder;
   header: ReactElement;
   emptyState: ReactElement;
 };
 
-export function VideoList({ videos, sectionsBy, header, emptyState }: VideoListProps): ReactElement {
+export function VideoList({ videos, order, header, emptyState }: VideoListProps): ReactElement {
   const replica = useReplica();
   const { timeZone, today } = useDisplay();
   const pullToRefresh = usePullToRefresh();
@@ -22,7 +22,7 @@ export function VideoList({ videos, sectionsBy, header, emptyState }: VideoListP
   const selectedVideo = replica.findRow('videos', selectedId);
 
   function getSectionTitle({ studentId, recordedAt }: Video): string {
-    if (sectionsBy === 'student') return replica.getRow('students', studentId).name;
+    if (order === 'student') return replica.getRow('students', studentId).name;
     const date = getLocalDate(recordedAt, timeZone);
     return date === today ? 'Today' : formatLocalDate(date, 'MMMM YYYY');
   }
@@ -33,10 +33,8 @@ export function VideoList({ videos, sectionsBy, header, emptyState }: VideoListP
         {...pullToRefresh}
         items={videos}
         getKey={(video) => video.id}
-        getSectionTitle={sectionsBy && getSectionTitle}
-        renderItem={(video) => (
-          <VideoRow video={video} showsStudent={sectionsBy === 'date'} onOpenActions={setSelectedId} />
-        )}
+        getSectionTitle={getSectionTitle}
+        renderItem={(video) => <VideoRow video={video} showsStudent={order === 'date'} onOpenActions={setSelectedId} />}
         header={header}
         emptyState={isReplicaComplete ? emptyState : <Skeleton rowCount={3} />}
       />

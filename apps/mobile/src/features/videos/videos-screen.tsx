@@ -2,7 +2,18 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import VideoIcon from 'lucide-react-native/icons/video';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, ChoiceChip, Column, EmptyState, FloatingButton, Row, Screen, SearchField, TabHeader } from '../../ui';
+import {
+  Button,
+  ChoiceChip,
+  Column,
+  EmptyState,
+  FloatingButton,
+  Row,
+  Screen,
+  SearchField,
+  SPACING,
+  TabHeader,
+} from '../../ui';
 import { useReplica } from '../../workspace';
 import { SyncBanner } from '../sync-status/sync-banner';
 import { listVideos, type VideoOrder } from './selectors';
@@ -29,7 +40,7 @@ export function VideosScreen(): ReactElement {
         // Recycled rows would keep their previous order in the accessibility tree.
         key={order}
         videos={videos}
-        sectionsBy={order}
+        order={order}
         header={
           <Column gap="sm">
             <SyncBanner offlineMessage={OFFLINE_UPLOAD_MESSAGE} />
@@ -61,7 +72,7 @@ function VideosEmptyState({ hasVideos }: { hasVideos: boolean }): ReactElement {
     <EmptyState
       icon={VideoIcon}
       title="No videos yet"
-      message="Record a student, then slow it down, draw on it and compare it with last month."
+      message="Record a clip, then slow it down, draw on it and compare it with an earlier one."
     >
       <Button compact label="Record a video" onPress={openRecorder} />
     </EmptyState>
@@ -69,4 +80,4 @@ function VideosEmptyState({ hasVideos }: { hasVideos: boolean }): ReactElement {
 }
 
 // Aligns the button's filled edge with the screen's margin.
-const styles = StyleSheet.create({ headerAction: { paddingRight: 10 } });
+const styles = StyleSheet.create({ headerAction: { paddingRight: 10, paddingVertical: SPACING.sm } });

@@ -1,7 +1,14 @@
 import { getDemoStudentId } from '../../../../server/dev/demo/demo-students';
-import { chooseFromGallery, uploadFromGallery } from '../../browser/video-page';
+import { createVideo } from '../../../../server/test/fixtures/video-fixtures';
+import { PREVIEW_NOW } from '../../browser/preview';
+import { chooseFromGallery, uploadFromGallery, waitForThumbnails } from '../../browser/video-page';
 
 const MIA_ID = getDemoStudentId('Mia Torres');
+
+async function openVideoList(phone, path = '/videos') {
+  await phone.openPath(path);
+  await waitForThumbnails(phone.page);
+}
 
 /** Lets the first 200,000 bytes through and leaves the next request unanswered. */
 function stallUpload({ page }) {
@@ -13,19 +20,20 @@ function stallUpload({ page }) {
 }
 
 export const scenes = [
-  { name: 'videos', isPopulated: true, prepare: (phone) => phone.openPath('/videos') },
+  { name: 'videos', isPopulated: true, prepare: (phone) => openVideoList(phone) },
   {
     name: 'videos-by-student',
     async prepare(phone) {
-      await phone.openPath('/videos');
+      await openVideoList(phone);
       await phone.page.getByRole('radio', { name: 'By student' }).click();
+      await waitForThumbnails(phone.page);
     },
   },
   { name: 'videos-empty', phoneOptions: {}, prepare: (phone) => phone.openPath('/videos') },
   {
     name: 'videos-no-results',
     async prepare(phone) {
-      await phone.openPath('/videos');
+      await openVideoList(phone);
       await phone.page.getByLabel('Search by student').fill('Serena');
     },
   },
@@ -34,14 +42,14 @@ export const scenes = [
     async prepare(phone) {
       const name = 'Alexandria Featherstonehaugh-Cholmondeley de la Cruz';
       await phone.client.patch(`/v1/students/${getDemoStudentId('Aisha Rahman')}`, { name });
-      await phone.openPath('/videos');
+      await openVideoList(phone);
       await phone.page.getByRole('button', { name: 'Video options' }).first().click();
     },
   },
   {
     name: 'upload-sources',
     async prepare(phone) {
-      await phone.openPath('/videos');
+      await openVideoList(phone);
       await phone.pressButton('Upload');
     },
   },
@@ -76,12 +84,19 @@ export const scenes = [
       await phone.page.getByRole('button', { name: 'Retry upload' }).waitFor();
     },
   },
+  {
+    name: 'upload-on-another-phone',
+    async prepare(phone) {
+      await createVideo(phone.client, { studentId: MIA_ID, recordedAt: PREVIEW_NOW });
+      await openVideoList(phone);
+    },
+  },
   { name: 'upload-too-long', prepare: (phone) => chooseFromGallery(phone, 'blank-602s.mp4') },
   {
     name: 'upload-photos-denied',
     async prepare(phone) {
       await phone.page.evaluate(() => localStorage.setItem('preview-denied-permissions', 'photos'));
-      await phone.openPath('/videos');
+      await openVideoList(phone);
       await phone.pressButton('Upload');
       await phone.pressButton(/^Choose from gallery/);
     },
@@ -89,12 +104,16 @@ export const scenes = [
   {
     name: 'video-delete',
     async prepare(phone) {
-      await phone.openPath('/videos');
+      await openVideoList(phone);
       await phone.page.getByRole('button', { name: 'Video options' }).nth(3).click();
       await phone.pressButton('Delete video');
     },
   },
-  { name: 'student-videos', isPopulated: true, prepare: (phone) => phone.openPath(`/students/${MIA_ID}?tab=videos`) },
+  {
+    name: 'student-videos',
+    isPopulated: true,
+    prepare: (phone) => openVideoList(phone, `/students/${MIA_ID}?tab=videos`),
+  },
   {
     name: 'student-videos-empty-offline',
     async prepare(phone) {
