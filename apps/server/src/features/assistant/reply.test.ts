@@ -14,6 +14,7 @@ test.each([
   '[ ] Warm up\n[ ] Serves',
   'Tournament dates: [add them here]',
   '{} is the empty set',
+  'Homework: loop over scores = {"Ana": 3}',
   'Simplify \\frac{1}{2}',
 ])('reads %j as text', (text) => {
   expect(parseModelReply(text, TODAY)).toEqual({ type: 'text', text });

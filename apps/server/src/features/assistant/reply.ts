@@ -9,7 +9,7 @@ const MAX_DAYS_AHEAD = 366;
 const JSON_PATTERNS = [
   /^(\{\s*\}?|\[\s*\]|null)$/, // An empty value
   /^\[\s*["{]/, // An array of strings or objects
-  /\{\s*["']/, // An object with a quoted key
+  /(?<![=(]\s*)\{\s*["']/, // An object with a quoted key, unless it is assigned or passed in a code example
   /```json/,
   /\bdates"?\s*:\s*\[\s*["']?\d{4}-|timeOfDay|durationMin/, // A key of the time search
 ];
