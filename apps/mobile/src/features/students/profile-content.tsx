@@ -1,5 +1,6 @@
 import type { Student } from '@tutor/domain';
 import { useState, type ReactElement } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import { SegmentedControl } from '../../ui';
 import { useStudentThreadTab } from '../messages/use-student-thread-tab';
 import { useStudentPackagesTab } from '../session-packages/use-student-packages-tab';
@@ -18,13 +19,13 @@ const TAB_OPTIONS = [
   { value: 'thread', label: 'Thread' },
 ] as const;
 
-type ProfileContentProps = { student: Student; initialTabName?: string };
+type ProfileContentProps = Pick<ScrollViewProps, 'onScroll'> & { student: Student; initialTabName?: string };
 
-export function ProfileContent({ student, initialTabName }: ProfileContentProps): ReactElement {
+export function ProfileContent({ student, initialTabName, onScroll }: ProfileContentProps): ReactElement {
   const [tabName, setTabName] = useState(
     TAB_OPTIONS.find(({ value }) => value === initialTabName)?.value ?? 'sessions',
   );
-  const headerProps = {
+  const listProps = {
     overview: (
       <>
         <SyncBanner />
@@ -34,13 +35,14 @@ export function ProfileContent({ student, initialTabName }: ProfileContentProps)
       </>
     ),
     tabBar: <SegmentedControl options={TAB_OPTIONS} value={tabName} onChange={setTabName} />,
+    onScroll,
   };
   // The elements have one type, so React keeps the list mounted, with its scroll offset, when `tabName` changes.
   const listsByTabName = {
-    sessions: <ProfileList {...headerProps} tab={useStudentSessionsTab(student)} />,
-    packages: <ProfileList {...headerProps} tab={useStudentPackagesTab(student)} />,
-    videos: <ProfileList {...headerProps} tab={useStudentVideosTab(student)} />,
-    thread: <ProfileList {...headerProps} tab={useStudentThreadTab(student)} />,
+    sessions: <ProfileList {...listProps} tab={useStudentSessionsTab(student)} />,
+    packages: <ProfileList {...listProps} tab={useStudentPackagesTab(student)} />,
+    videos: <ProfileList {...listProps} tab={useStudentVideosTab(student)} />,
+    thread: <ProfileList {...listProps} tab={useStudentThreadTab(student)} />,
   };
   return listsByTabName[tabName];
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import { CardList, Column, type CardListProps } from '../../ui';
 import { usePullToRefresh } from '../../workspace';
 
@@ -9,11 +10,15 @@ export type ProfileTab<Item> = Omit<CardListProps<Item>, 'header'> & {
   sheet?: ReactNode;
 };
 
-type ProfileListProps<Item> = { overview: ReactNode; tabBar: ReactNode; tab: ProfileTab<Item> };
+type ProfileListProps<Item> = Pick<ScrollViewProps, 'onScroll'> & {
+  overview: ReactNode;
+  tabBar: ReactNode;
+  tab: ProfileTab<Item>;
+};
 
-/** It can always scroll until `tabBar` is at the top, so switching to a shorter tab does not move `tabBar`. */
-export function ProfileList<Item>({ overview, tabBar, tab }: ProfileListProps<Item>): ReactElement {
-  const { toolbar, sheet, ...listProps } = tab;
+/** The list can always scroll until `tabBar` is at the top, so switching to a shorter tab does not move `tabBar`. */
+export function ProfileList<Item>({ overview, tabBar, tab, onScroll }: ProfileListProps<Item>): ReactElement {
+  const { toolbar, sheet, emptyState, ...listProps } = tab;
   const pullToRefresh = usePullToRefresh();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [overviewHeight, setOverviewHeight] = useState(0);
@@ -33,6 +38,9 @@ export function ProfileList<Item>({ overview, tabBar, tab }: ProfileListProps<It
             {toolbar}
           </Column>
         }
+        // The wrapper keeps the empty state from growing to `minContentHeight`, which would center it off screen.
+        emptyState={<Column>{emptyState}</Column>}
+        onScroll={onScroll}
       />
       {sheet}
     </Column>

@@ -26,8 +26,14 @@ const studentSchema = v.object({
 
 // Autofill would offer the professional's own details.
 const NAME_PROPS = { autoCapitalize: 'words', autoComplete: 'off', autoCorrect: false } as const;
-const PHONE_PROPS = { inputMode: 'tel', autoComplete: 'off' } as const;
-const EMAIL_PROPS = { inputMode: 'email', autoCapitalize: 'none', autoComplete: 'off', autoCorrect: false } as const;
+const PHONE_PROPS = { placeholder: 'Optional', inputMode: 'tel', autoComplete: 'off' } as const;
+const EMAIL_PROPS = {
+  placeholder: 'Optional',
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+} as const;
 
 type StudentFormProps = {
   title: string;
@@ -41,13 +47,19 @@ export function StudentForm({ title, initialProfile, onSubmit }: StudentFormProp
   return (
     <FormScreen title={title} submitLabel="Save student" form={form} onSubmit={onSubmit}>
       <FormTextField control={control} name="name" label="Name" autoFocus={!initialProfile.name} {...NAME_PROPS} />
-      <FormTextField control={control} name="level" label="Level or grade" />
+      <FormTextField control={control} name="level" label="Level or grade" placeholder="Such as Beginner or Grade 9" />
       <FormTextField control={control} name="phone" label="Phone" {...PHONE_PROPS} />
       <FormTextField control={control} name="email" label="Email" {...EMAIL_PROPS} />
-      <FormTextField control={control} name="goals" label="Goals" multiline />
-      <FormTextField control={control} name="notes" label="Notes" multiline />
+      <FormTextField control={control} name="goals" label="Goals" placeholder="What they want to achieve" multiline />
+      <FormTextField control={control} name="notes" label="Notes" placeholder="Anything to remember" multiline />
       <Divider />
-      <FormTextField control={control} name="guardianName" label="Parent or guardian" {...NAME_PROPS} />
+      <FormTextField
+        control={control}
+        name="guardianName"
+        label="Parent or guardian"
+        placeholder="Optional"
+        {...NAME_PROPS}
+      />
       <FormTextField control={control} name="guardianPhone" label="Parent's phone" {...PHONE_PROPS} />
       <FormTextField
         control={control}

@@ -47,6 +47,15 @@ test('lists upcoming sessions soonest first, then past sessions latest first', a
   expect(rows[3]).toHaveAccessibleName(/Jan 4/);
 });
 
+test("heads an earlier year's sessions with that year", async () => {
+  const phone = await app.createPhone();
+  const { studentId } = await createSession(phone.client, { startsAt: '2026-12-29T10:00:00.000Z' });
+
+  await phone.launchApp(`/students/${studentId}`);
+
+  expect(await screen.findByRole('heading', { name: 'Past · 2026' })).toBeOnTheScreen();
+});
+
 test('lists the upcoming sessions after the third on request', async () => {
   const phone = await app.createPhone();
   const { id: studentId } = await createStudent(phone.client);

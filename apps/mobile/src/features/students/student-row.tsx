@@ -1,7 +1,8 @@
 import { formatRelativeInstant, type Student } from '@tutor/domain';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { Avatar, Column, ListRow } from '../../ui';
+import { StyleSheet } from 'react-native';
+import { Avatar, Column, ListRow, SPACING } from '../../ui';
 import { useDisplay, useNow, useReplica } from '../../workspace';
 import { listUpcomingSessions } from '../sessions/selectors';
 import { SyncMark } from '../sync-status/sync-mark';
@@ -9,9 +10,8 @@ import { CreditChip } from './credit-chip';
 import { StudentStatusChip } from './student-status-chip';
 
 export const StudentRow = memo(function StudentRow({ student }: { student: Student }): ReactElement {
-  const replica = useReplica();
   const display = useDisplay();
-  const [nextSession] = listUpcomingSessions(replica, student.id, useNow());
+  const [nextSession] = listUpcomingSessions(useReplica(), student.id, useNow());
 
   return (
     <ListRow
@@ -21,9 +21,9 @@ export const StudentRow = memo(function StudentRow({ student }: { student: Stude
       trailing={
         <>
           <SyncMark rowId={student.id} />
-          <Column gap="xs" align="flex-end">
+          <Column gap="xs" align="flex-end" style={styles.chips}>
             {student.status === 'invited' && <StudentStatusChip status="invited" />}
-            <CreditChip compact sessionPackages={replica.listRowsByField('packages', 'studentId', student.id)} />
+            <CreditChip compact student={student} />
           </Column>
         </>
       }
@@ -31,3 +31,6 @@ export const StudentRow = memo(function StudentRow({ student }: { student: Stude
     />
   );
 });
+
+// Two chips extend into the row's padding, so every row has the same height.
+const styles = StyleSheet.create({ chips: { marginVertical: -SPACING.xs } });

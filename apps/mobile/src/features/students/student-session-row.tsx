@@ -22,20 +22,20 @@ export const StudentSessionRow = memo(function StudentSessionRow({ session }: { 
   const display = useDisplay();
   const { id, startsAt, type, location, status } = session;
   const { date, time } = getLocalDateTime(startsAt, display.timeZone);
+  const isToday = date === display.today;
+  const dateText = formatWeekdayDate(date, display.today);
   const timeText = formatTime(time, display);
   const latestRecord = listSessionRecords(useReplica(), id).at(-1);
   const description = latestRecord?.summary ?? (location ? `${type} · ${formatLocation(location)}` : type);
   return (
     <RowContainer
-      accessibilityLabel={[formatWeekdayDate(date, display.today), timeText, description, STATUS_LABELS[status]].join(
-        ', ',
-      )}
+      accessibilityLabel={[dateText, timeText, description, STATUS_LABELS[status]].join(', ')}
       onPress={() => router.push(`/sessions/${id}`)}
     >
-      <DateBadge date={date} today={display.today} />
+      <DateBadge date={date} isToday={isToday} />
       <Column grow gap="xxs">
         <Row wrap gap="xs" justify="space-between">
-          <Text variant="rowTitle">{`${date === display.today ? 'Today' : formatLocalDate(date, 'ddd')}, ${timeText}`}</Text>
+          <Text variant="rowTitle">{`${isToday ? 'Today' : formatLocalDate(date, 'ddd')}, ${timeText}`}</Text>
           <Row gap="xs">
             <SyncMark rowId={id} />
             <SessionStatusChip status={status} />
@@ -49,22 +49,20 @@ export const StudentSessionRow = memo(function StudentSessionRow({ session }: { 
   );
 });
 
-function DateBadge({ date, today }: { date: LocalDate; today: LocalDate }): ReactElement {
+function DateBadge({ date, isToday }: { date: LocalDate; isToday: boolean }): ReactElement {
   const styles = useStyles();
-  const isToday = date === today;
-  const year = date.slice(0, 4);
-  const captionProps = {
-    variant: 'captionStrong',
-    color: isToday ? 'primary' : 'onSurfaceVariant',
-    maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
-  } as const;
   return (
     <View style={[styles.badge, isToday && styles.todayBadge]}>
-      <Text {...captionProps}>{formatLocalDate(date, 'MMM')}</Text>
+      <Text
+        variant="captionStrong"
+        color={isToday ? 'primary' : 'onSurfaceVariant'}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
+        {formatLocalDate(date, 'MMM')}
+      </Text>
       <Text variant="rowTitle" color={isToday ? 'primary' : 'onSurface'} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {formatLocalDate(date, 'D')}
       </Text>
-      {!today.startsWith(year) && <Text {...captionProps}>{year}</Text>}
     </View>
   );
 }

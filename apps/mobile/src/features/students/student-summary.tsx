@@ -27,7 +27,7 @@ export function StudentSummary({ student }: { student: Student }): ReactElement 
         </Column>
         <Row wrap gap="xs">
           <StudentStatusChip status={student.status} />
-          <CreditChip sessionPackages={sessionPackages} />
+          <CreditChip student={student} />
           {sumAmountsDue(replica, sessionPackages).map((amountDue) => (
             <AmountDueChip key={amountDue.currency} {...amountDue} />
           ))}

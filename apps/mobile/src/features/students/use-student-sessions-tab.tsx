@@ -1,17 +1,25 @@
-import type { Instant, Session, Student } from '@tutor/domain';
+import {
+  formatLocalDate,
+  getLocalDate,
+  type DisplayContext,
+  type Instant,
+  type Session,
+  type Student,
+} from '@tutor/domain';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useMemo, useState } from 'react';
 import { Button, EmptyState } from '../../ui';
-import { useNow, useReplica } from '../../workspace';
+import { useDisplay, useNow, useReplica } from '../../workspace';
 import type { ProfileTab } from './profile-list';
 import { getSessionGroup, listStudentSessions, type SessionGroup } from './selectors';
 import { openNewSession } from './student-navigation';
 import { StudentSessionRow } from './student-session-row';
 
-const SESSION_GROUP_TITLES: Record<SessionGroup, string> = { upcoming: 'Upcoming', past: 'Past' };
 const COLLAPSED_UPCOMING_COUNT = 3;
 
-type ListItem = { key: string; group: SessionGroup } & ({ session: Session } | { hiddenCount: number });
+type ListItem = { key: string } & (
+  { group: SessionGroup; session: Session } | { group: 'upcoming'; hiddenCount: number }
+);
 
 /** Collapsing the later upcoming sessions keeps the past ones near the top when a whole term is booked. */
 function buildListItems(sessions: readonly Session[], now: Instant, isExpanded: boolean): ListItem[] {
@@ -27,8 +35,15 @@ function buildListItems(sessions: readonly Session[], now: Instant, isExpanded: 
   return items;
 }
 
+function getSectionTitle(item: ListItem, { timeZone, today }: DisplayContext): string {
+  if (item.group === 'upcoming') return 'Upcoming';
+  const year = formatLocalDate(getLocalDate(item.session.startsAt, timeZone), 'YYYY');
+  return today.startsWith(year) ? 'Past' : `Past · ${year}`;
+}
+
 export function useStudentSessionsTab(student: Student): ProfileTab<ListItem> {
   const replica = useReplica();
+  const display = useDisplay();
   const now = useNow();
   const [isExpanded, setIsExpanded] = useState(false);
   const items = useMemo(
@@ -39,7 +54,7 @@ export function useStudentSessionsTab(student: Student): ProfileTab<ListItem> {
   return {
     items,
     getKey: ({ key }) => key,
-    getSectionTitle: ({ group }) => SESSION_GROUP_TITLES[group],
+    getSectionTitle: (item) => getSectionTitle(item, display),
     renderItem: (item) =>
       'session' in item ? (
         <StudentSessionRow session={item.session} />

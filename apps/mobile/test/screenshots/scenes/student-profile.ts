@@ -5,9 +5,19 @@ function openProfile(phone, name, tab = 'sessions') {
   return phone.openPath(`/students/${getDemoStudentId(name)}?tab=${tab}`);
 }
 
-async function openArchiveSheet(phone) {
-  await phone.pressButton('Student actions');
-  await phone.pressButton('Archive student');
+async function pressButtons(phone, buttonNames) {
+  for (const buttonName of buttonNames) await phone.pressButton(buttonName);
+}
+
+/** A scene that opens the student's profile and presses `buttonNames` in order. */
+function createProfileScene(name, studentName, buttonNames) {
+  return {
+    name,
+    async prepare(phone) {
+      await openProfile(phone, studentName);
+      await pressButtons(phone, buttonNames);
+    },
+  };
 }
 
 async function openNewProfile(phone, tab) {
@@ -60,13 +70,7 @@ export const scenes = [
       await phone.openPath(`/students/${studentId}?tab=packages`);
     },
   },
-  {
-    name: 'student-details',
-    async prepare(phone) {
-      await openProfile(phone, 'Mia Torres');
-      await phone.pressButton(/^Goals/);
-    },
-  },
+  createProfileScene('student-details', 'Mia Torres', [/^Goals/]),
   {
     name: 'student-two-phone-numbers',
     async prepare(phone) {
@@ -75,34 +79,15 @@ export const scenes = [
       await phone.pressButton('Text');
     },
   },
-  {
-    name: 'student-no-phone-number',
-    async prepare(phone) {
-      await openProfile(phone, 'Omar Haddad');
-      await phone.pressButton('Call');
-    },
-  },
-  {
-    name: 'student-menu',
-    async prepare(phone) {
-      await openProfile(phone, 'Omar Haddad');
-      await phone.pressButton('Student actions');
-    },
-  },
-  {
-    name: 'student-archive',
-    async prepare(phone) {
-      await openProfile(phone, 'Mia Torres');
-      await openArchiveSheet(phone);
-    },
-  },
+  createProfileScene('student-no-phone-number', 'Omar Haddad', ['Call']),
+  createProfileScene('student-menu', 'Omar Haddad', ['Student actions']),
+  createProfileScene('student-archive', 'Mia Torres', ['Student actions', 'Archive student']),
   {
     name: 'student-archived-offline',
     async prepare(phone) {
       await openProfile(phone, 'Mia Torres');
       await phone.setConnected(false);
-      await openArchiveSheet(phone);
-      await phone.pressButton(/^Archive and cancel/);
+      await pressButtons(phone, ['Student actions', 'Archive student', /^Archive and cancel/]);
     },
   },
   { name: 'student-not-found', phoneOptions: {}, prepare: (phone) => phone.openPath('/students/unknown') },
