@@ -12,7 +12,6 @@ export type LinkPickerProps = {
 
 type LinkPickerSheetProps<Row> = Omit<LinkPickerProps, 'studentId'> & {
   title: string;
-  clearLabel: string;
   icon: IconSource;
   rows: readonly Row[];
   /** Called only for visible rows. */
@@ -22,7 +21,7 @@ type LinkPickerSheetProps<Row> = Omit<LinkPickerProps, 'studentId'> & {
 };
 
 export function LinkPickerSheet<Row extends { id: string }>(props: LinkPickerSheetProps<Row>): ReactElement {
-  const { title, clearLabel, icon, rows, describeRow, filter, emptyState, selectedId, onSelect, onClose } = props;
+  const { title, icon, rows, describeRow, filter, emptyState, selectedId, onSelect, onClose } = props;
 
   function selectRow(id: string | null): void {
     onClose();
@@ -46,7 +45,7 @@ export function LinkPickerSheet<Row extends { id: string }>(props: LinkPickerShe
           <Column gap="sm">
             {filter}
             {selectedId !== null && (
-              <Button compact variant="neutral" label={clearLabel} onPress={() => selectRow(null)} />
+              <Button compact variant="neutral" label="Remove link" onPress={() => selectRow(null)} />
             )}
           </Column>
         }

@@ -53,7 +53,7 @@ function LinkButtons({ message }: { message: Message }): ReactElement | null {
 
   if (!session && !video) return null;
   return (
-    <Row wrap>
+    <Row wrap gap="xs">
       {session && (
         <Button
           compact

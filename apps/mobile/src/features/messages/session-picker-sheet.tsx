@@ -28,7 +28,6 @@ export function SessionPickerSheet({ studentId, ...pickerProps }: LinkPickerProp
     <LinkPickerSheet
       {...pickerProps}
       title="Choose a session"
-      clearLabel="No session"
       icon={Calendar}
       rows={sessionsByPeriod[period]}
       describeRow={({ startsAt, type, status }) => ({

@@ -14,7 +14,6 @@ export function VideoPickerSheet({ studentId, ...pickerProps }: LinkPickerProps)
     <LinkPickerSheet
       {...pickerProps}
       title="Choose a video"
-      clearLabel="No video"
       icon={Video}
       rows={videos}
       describeRow={({ recordedAt, durationS }) => ({

@@ -63,7 +63,7 @@ function describeBalance(
   const { amountDue, amountOverpaid } = getPackageBalance(sessionPackage, payments);
   if (isPositivePrice(amountOverpaid)) return { label: 'Overpaid by', value: formatMoney(amountOverpaid, currency) };
   if (isPositivePrice(amountDue)) {
-    return { label: cancelled ? 'Due for sessions used' : 'Amount due', value: formatMoney(amountDue, currency) };
+    return { label: cancelled ? 'Due for credits used' : 'Amount due', value: formatMoney(amountDue, currency) };
   }
   return { label: 'Balance', value: cancelled || payments.length === 0 ? 'Nothing due' : 'Paid in full' };
 }
