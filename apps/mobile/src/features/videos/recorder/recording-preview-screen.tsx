@@ -2,7 +2,7 @@ import { formatVideoDuration } from '@tutor/domain';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserRound from 'lucide-react-native/icons/user-round';
 import VideoOff from 'lucide-react-native/icons/video-off';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import type { VideoClip } from '../../../adapters/video/video-adapters';
 import { useDiscardPrompt } from '../../../forms/use-discard-prompt';
 import {
@@ -50,8 +50,6 @@ export function RecordingPreviewScreen(props: RecordingPreviewScreenProps): Reac
   const [pickerPurpose, setPickerPurpose] = useState<'change' | 'save' | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
-  // `isSaving` disables the button only at the next render, which a second tap can precede.
-  const isSavingRef = useRef(false);
   const student = useReplica().findRow('students', props.studentId);
 
   function discardRecording(onDiscarded: () => void): void {
@@ -64,17 +62,9 @@ export function RecordingPreviewScreen(props: RecordingPreviewScreenProps): Reac
   }
 
   async function saveRecording(recordedClip: VideoClip, studentId: string): Promise<void> {
-    if (isSavingRef.current) return;
-    isSavingRef.current = true;
     setIsSaving(true);
-    try {
-      await saveVideo({ id, recordedAt, studentId, clip: recordedClip });
-      setIsSaved(true);
-    } catch (error) {
-      isSavingRef.current = false;
-      setIsSaving(false);
-      throw error;
-    }
+    await saveVideo({ id, recordedAt, studentId, clip: recordedClip }).finally(() => setIsSaving(false));
+    setIsSaved(true);
   }
 
   function requestSave(studentId = student?.id): void {
