@@ -1,8 +1,11 @@
-import type { OverwrittenEdit, TableName } from '@tutor/domain';
+import { getChangedFields, type OverwrittenEdit, type TableName } from '@tutor/domain';
 import type { PreviewChange } from '../../sync/mutation';
 import { FIELD_FORMATS, type DescriptionContext, type Fields } from './field-formats';
 
 export type FieldDescription = { label: string; value: string };
+
+/** What identifies a changed row, and what the change sets. */
+export type ChangeDescription = { subject: string; fields: FieldDescription[] };
 
 /** The fields by which a user recognises a row. */
 const SUBJECT_FIELD_NAMES: Readonly<Record<TableName, string[]>> = {
@@ -29,29 +32,44 @@ function describeFields(row: Fields, fieldNames: readonly string[], context: Des
   });
 }
 
-/** Returns what identifies the changed row, and what the change sets. */
-export function describeChange(
-  change: PreviewChange,
+function describeRow(
+  table: TableName,
+  row: object | null,
+  changedFields: object,
   context: DescriptionContext,
-): { subject: string; fields: FieldDescription[] } {
+): ChangeDescription {
+  const rowFields = omitUnsetFields(row ?? {});
+  const subjectFields = describeFields(rowFields, SUBJECT_FIELD_NAMES[table], context);
+  return {
+    subject: subjectFields.map(({ value }) => value).join(' · '),
+    fields: describeFields({ ...rowFields, ...changedFields }, Object.keys(changedFields), context),
+  };
+}
+
+export function describeChange(change: PreviewChange, context: DescriptionContext): ChangeDescription {
   if (change.type === 'insert') {
     return { subject: '', fields: describeFields(omitUnsetFields(change.row), Object.keys(change.row), context) };
   }
-  const previousRow = omitUnsetFields(change.previousRow ?? {});
-  const changedFields = change.type === 'update' ? change.fields : {};
-  const subjectFields = describeFields(previousRow, SUBJECT_FIELD_NAMES[change.table], context);
-  return {
-    subject: subjectFields.map(({ value }) => value).join(' · '),
-    fields: describeFields({ ...previousRow, ...changedFields }, Object.keys(changedFields), context),
-  };
+  return describeRow(change.table, change.previousRow, change.type === 'update' ? change.fields : {}, context);
 }
 
 export function describeOverwrittenEdit(
   { table, id, overwrittenFields }: OverwrittenEdit,
   context: DescriptionContext,
-): FieldDescription[] {
-  const row = { ...context.replica.findRow(table, id), ...overwrittenFields };
-  return describeFields(row, Object.keys(overwrittenFields), context);
+): ChangeDescription {
+  return describeRow(table, context.replica.findRow(table, id), overwrittenFields, context);
+}
+
+/** Describes how the rows of `changes` now differ from the rows that the user edited. */
+export function describeLaterChanges(
+  changes: readonly PreviewChange[],
+  context: DescriptionContext,
+): ChangeDescription[] {
+  const descriptions = changes.flatMap(({ table, previousRow }) => {
+    const row = context.replica.findRow(table, previousRow?.id);
+    return previousRow && row ? [describeRow(table, previousRow, getChangedFields(previousRow, row), context)] : [];
+  });
+  return descriptions.filter(({ fields }) => fields.length > 0);
 }
 
 function omitUnsetFields(row: object): Fields {

@@ -1,10 +1,12 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import type { SyncNotice } from '../../sync/mutation';
-import { Banner, Button, Card, Divider, Text, useOverlays } from '../../ui';
+import { MAX_PREVIEW_CHANGE_COUNT } from '../../sync/mutation-summary';
+import { Banner, Button, Card, Text, useOverlays } from '../../ui';
 import { useDisplay, useReplica, useSyncEngine } from '../../workspace';
+import { ChangePanel } from './change-panel';
 import { describeOverwrittenEdit } from './describe-change';
-import { FieldList, MutationContent } from './mutation-content';
+import { MutationContent } from './mutation-content';
 
 export function NoticeCard({ notice }: { notice: SyncNotice }): ReactElement {
   const { dismissNotice } = useSyncEngine();
@@ -13,25 +15,25 @@ export function NoticeCard({ notice }: { notice: SyncNotice }): ReactElement {
   return (
     <Card>
       {notice.type === 'reloaded' ? (
-        <Banner
-          icon={Info}
-          tone="info"
-          title="The server was restored from a backup."
-          message="This phone reloaded your data and kept its unsent changes. Changes that synced after the backup may be missing, so check your recent work."
-        />
+        <>
+          <Banner icon={Info} tone="info" title="Check your recent work." />
+          <Text color="onSurfaceVariant">
+            The server was restored from a backup, so your latest changes may be missing. Changes that were waiting on
+            this phone were kept.
+          </Text>
+        </>
       ) : (
         <>
-          <Banner
-            icon={Info}
-            tone="info"
-            title="Your edit was newer than one from another device, so yours was kept."
+          <Banner icon={Info} tone="info" title="Your newer edit was kept." />
+          <MutationContent mutation={notice.mutation} caption="Your edit" />
+          <ChangePanel
+            caption="It replaced another device's edit"
+            changes={notice.overwrittenEdits
+              .slice(0, MAX_PREVIEW_CHANGE_COUNT)
+              .map((edit) => describeOverwrittenEdit(edit, context))}
+            omittedCount={Math.max(0, notice.overwrittenEdits.length - MAX_PREVIEW_CHANGE_COUNT)}
+            showsSubjects={notice.mutation.preview.changeCount > 1}
           />
-          <MutationContent mutation={notice.mutation} />
-          <Divider />
-          <Text variant="label">It replaced</Text>
-          {notice.overwrittenEdits.map((edit) => (
-            <FieldList key={edit.id} fields={describeOverwrittenEdit(edit, context)} />
-          ))}
         </>
       )}
       <Button compact variant="neutral" label="Got it" onPress={() => runAction(() => dismissNotice(notice.id))} />

@@ -1,18 +1,21 @@
-import { formatCount, formatRelativeInstant, type ErrorBody } from '@tutor/domain';
+import { formatCount } from '@tutor/domain';
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Fragment, type ReactElement } from 'react';
-import { getErrorCodeMessage } from '../../api/error-messages';
 import type { RejectedMutation } from '../../sync/mutation';
 import { Banner, Button, Card, Divider, Row, StatusChip, useOverlays } from '../../ui';
 import { useDisplay, useReplica, useSyncEngine } from '../../workspace';
 import { MUTATION_DEFINITIONS } from '../mutation-definitions';
-import type { DescriptionContext } from './field-formats';
+import { ChangePanel } from './change-panel';
+import { describeLaterChanges } from './describe-change';
+import { describeRejection } from './describe-rejection';
 import { MutationContent } from './mutation-content';
 
+/** The rejections that sending the same content again can resolve. */
 const RETRY_LABELS: Readonly<Record<string, string>> = {
   session_overlap: 'Book anyway',
   edit_conflict: 'Apply my edit',
+  internal_error: 'Retry',
 };
 
 export function RejectedMutationCard({ rejected }: { rejected: RejectedMutation }): ReactElement {
@@ -21,6 +24,7 @@ export function RejectedMutationCard({ rejected }: { rejected: RejectedMutation 
   const { requestConfirmation, runAction } = useOverlays();
   const context = { replica: useReplica(), display: useDisplay() };
   const editorPath = MUTATION_DEFINITIONS.find(({ type }) => type === mutation.type)?.getEditorPath?.(mutation.input);
+  const isConflict = error.code === 'edit_conflict';
   const isEditedRowMissing = mutation.preview.changes.some(
     (change) => change.type === 'update' && !context.replica.findRow(change.table, change.id),
   );
@@ -37,43 +41,45 @@ export function RejectedMutationCard({ rejected }: { rejected: RejectedMutation 
     if (isConfirmed) await discardMutation(mutation.id);
   }
 
-  function openEditor(path: string): void {
-    router.push(`${path}${path.includes('?') ? '&' : '?'}rejectedMutationId=${mutation.id}`);
+  /** The action that is more likely to succeed comes first. */
+  function listActions(): { label: string; onPress: () => void }[] {
+    if (isEditedRowMissing) return [];
+    const retryAction = {
+      label: RETRY_LABELS[error.code] ?? 'Retry',
+      onPress: () => runAction(() => retryMutation(mutation.id)),
+    };
+    if (editorPath === undefined) return [retryAction];
+    const separator = editorPath.includes('?') ? '&' : '?';
+    const editAction = {
+      label: 'Edit',
+      onPress: () => router.push(`${editorPath}${separator}rejectedMutationId=${mutation.id}`),
+    };
+    return error.code in RETRY_LABELS ? [retryAction, editAction] : [editAction, retryAction];
   }
 
+  const [mainAction, otherAction] = listActions();
   return (
     <Card>
       <Banner icon={CircleAlert} tone="error" title={describeRejection(error, context)} />
-      <MutationContent mutation={mutation} />
+      <MutationContent mutation={mutation} caption={isConflict ? 'Your edit' : undefined} />
+      {isConflict && (
+        <ChangePanel
+          caption="Newer edit"
+          changes={describeLaterChanges(mutation.preview.changes, context)}
+          showsSubjects={mutation.preview.changeCount > 1}
+        />
+      )}
       {dependents.map((dependent) => (
         <Fragment key={dependent.id}>
           <Divider />
           <MutationContent mutation={dependent} chip={<StatusChip label="Related" />} />
         </Fragment>
       ))}
-      <Button
-        compact
-        variant="tonal"
-        label={RETRY_LABELS[error.code] ?? 'Retry'}
-        onPress={() => runAction(() => retryMutation(mutation.id))}
-      />
+      {mainAction && <Button compact variant="tonal" {...mainAction} />}
       <Row>
-        {editorPath !== undefined && !isEditedRowMissing && (
-          <Button compact grow variant="neutral" label="Edit" onPress={() => openEditor(editorPath)} />
-        )}
+        {otherAction && <Button compact grow variant="neutral" {...otherAction} />}
         <Button compact grow variant="danger" label="Discard" onPress={() => runAction(confirmDiscard)} />
       </Row>
     </Card>
   );
-}
-
-function describeRejection({ code, details }: ErrorBody, { replica, display }: DescriptionContext): string {
-  const [invalidField] = (details.fields ?? []) as { field: string }[];
-  if (invalidField?.field === 'currency') return "The currency no longer matches the package's.";
-  const overlappedIds = code === 'session_overlap' ? (details.sessionIds as string[]) : [];
-  const session = replica.findRow('sessions', overlappedIds[0]);
-  if (!session) return getErrorCodeMessage(code);
-  const { name } = replica.getRow('students', session.studentId);
-  const othersText = overlappedIds.length > 1 ? ` and ${formatCount(overlappedIds.length - 1, 'other session')}` : '';
-  return `Overlaps ${name} (${formatRelativeInstant(session.startsAt, display)})${othersText}`;
 }

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { listUnsentMutations } from '../../sync/queue-transitions';
 import type { SyncStatus } from '../../sync/sync-engine';
-import { Banner, Card, CardList, EmptyState, Screen, ScreenHeader, StatusChip } from '../../ui';
+import { Banner, Card, CardList, EmptyState, Screen, ScreenHeader } from '../../ui';
 import { usePullToRefresh, useSyncEngine } from '../../workspace';
 import { MutationContent } from './mutation-content';
 import { NoticeCard } from './notice-card';
@@ -29,10 +29,10 @@ export function SyncStatusScreen(): ReactElement {
     })),
     ...listUnsentMutations(queueState).map((mutation) => ({
       key: mutation.id,
-      sectionTitle: 'Waiting to sync',
+      sectionTitle: 'Saved on this phone, waiting to sync',
       card: (
         <Card>
-          <MutationContent mutation={mutation} chip={<StatusChip label="Saved on phone" />} />
+          <MutationContent mutation={mutation} />
         </Card>
       ),
     })),

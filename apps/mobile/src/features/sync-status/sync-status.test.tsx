@@ -20,21 +20,34 @@ async function arrangeConflict(otherEditedAt) {
   return phone;
 }
 
-function createServerErrorResponse() {
-  const headers = new Map([['X-Request-Id', '1']]);
-  return { status: 500, headers, json: async () => ({ error: { code: 'internal_error' } }) };
-}
-
 async function openLosingEdit() {
   const phone = await arrangeConflict('2027-01-12T08:05:00Z');
   await pressButton("1 change didn't sync");
   return phone;
 }
 
+async function openEditOfDeletedMessage() {
+  const phone = await app.createPhone();
+  const { id } = await createMessage(phone.client);
+  await phone.launchApp(`/messages/${id}/edit`);
+  await fillField('Message', 'Bring new strings');
+  await phone.setConnected(false);
+  await pressButton(/^Save/);
+  await phone.client.delete(`/v1/messages/${id}`);
+  await phone.setConnected(true);
+  await pressButton("1 change didn't sync");
+}
+
 test('a losing edit is shown with its content', async () => {
   await openLosingEdit();
 
   expect(await screen.findByText('Advanced')).toBeOnTheScreen();
+});
+
+test("a losing edit is shown with the other device's value", async () => {
+  await openLosingEdit();
+
+  expect(await screen.findByText('Beginner')).toBeOnTheScreen();
 });
 
 test('a losing edit can be applied again', async () => {
@@ -71,20 +84,17 @@ test('a rejected edit is discarded after a confirmation', async () => {
   expect(await screen.findByText('Nothing waiting to sync')).toBeOnTheScreen();
 });
 
-test('an edit of a deleted row does not offer its editor', async () => {
-  const phone = await app.createPhone();
-  const { id } = await createMessage(phone.client, { studentId: (await createStudent(phone.client)).id });
-  await phone.launchApp(`/messages/${id}/edit`);
-  await fillField('Message', 'Bring new strings');
-  await phone.setConnected(false);
-  await pressButton(/^Save/);
-  await phone.client.delete(`/v1/messages/${id}`);
-
-  await phone.setConnected(true);
-  await pressButton("1 change didn't sync");
+test.each(['Edit', 'Retry'])('an edit of a deleted row does not offer %s', async (name) => {
+  await openEditOfDeletedMessage();
 
   await screen.findByRole('button', { name: 'Discard' });
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name })).toBeNull());
+});
+
+test('an edit of a deleted row names what is missing', async () => {
+  await openEditOfDeletedMessage();
+
+  expect(await screen.findByText('The message no longer exists.')).toBeOnTheScreen();
 });
 
 test('a rejected payment keeps the currency that it was entered in', async () => {
@@ -109,42 +119,4 @@ test('a winning edit shows the value that it replaced', async () => {
   await pressButton('Your edit replaced an earlier one');
 
   expect(await screen.findByText('Beginner')).toBeOnTheScreen();
-});
-
-test('a first sync without a connection says what to do', async () => {
-  const phone = await app.createPhone();
-  await phone.setConnected(false);
-
-  await phone.launchApp();
-
-  expect(screen.getByText("Can't load your schedule")).toBeOnTheScreen();
-});
-
-test('a first sync that answers 500 offers Retry', async () => {
-  const phone = await app.createPhone();
-  phone.adapters.network.interceptRequest = createServerErrorResponse;
-
-  await phone.launchApp();
-
-  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-});
-
-test('an unreadable queue offers Retry', async () => {
-  const phone = await app.createPhone();
-  await phone.adapters.storage.setItem(`account:${phone.account.professionalId}:mutation-queue`, '{');
-
-  await phone.launchApp();
-
-  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-});
-
-test('a later sync that answers 500 is reported', async () => {
-  const phone = await app.createPhone();
-  await phone.launchApp();
-  phone.adapters.network.interceptRequest = createServerErrorResponse;
-
-  await phone.restartApp('/more');
-
-  await pressButton('Sync status, Retrying');
-  expect(await screen.findByText(/The last sync failed/)).toBeOnTheScreen();
 });

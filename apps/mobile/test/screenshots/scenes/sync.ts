@@ -1,7 +1,9 @@
 import { getDemoStudentId } from '../../../../server/dev/demo/demo-students';
-import { createSession } from '../../../../server/test/factories';
+import { createSession, createStudent } from '../../../../server/test/factories';
 
 const STUDENT_ID = getDemoStudentId('Mia Torres');
+const FREE_START = '2027-01-12T20:00:00.000Z';
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Torre';
 
 async function editGoalsOffline(phone) {
   await phone.openPath(`/students/${STUDENT_ID}/edit`);
@@ -16,6 +18,16 @@ async function causeConflict(phone, otherEditedAt) {
   const condition = `professional_id = '${phone.account.professionalId}'`;
   await phone.server.call('runSql', `update students set updated_at = '${otherEditedAt}' where ${condition}`);
   await phone.setConnected(true);
+}
+
+async function openEditorOffline(phone, studentId) {
+  await phone.openPath(`/sessions/new?studentId=${studentId}&startsAt=${FREE_START}`);
+  await phone.setConnected(false);
+}
+
+async function bookSessionOffline(phone) {
+  await openEditorOffline(phone, getDemoStudentId('Aisha Rahman'));
+  await phone.pressButton('Save session');
 }
 
 async function openWithPull(phone, handlePull, expectedText) {
@@ -51,9 +63,44 @@ export const scenes = [
     },
   },
   {
+    name: 'sync-discard',
+    async prepare(phone) {
+      await causeConflict(phone, '2027-01-13');
+      await phone.pressButton("1 change didn't sync");
+      await phone.pressButton('Discard');
+    },
+  },
+  {
+    name: 'sync-overlap-long-name',
+    async prepare(phone) {
+      await bookSessionOffline(phone);
+      await phone.pressButton(/Aisha Rahman.*Scheduled/);
+      await phone.pressButton('Add record');
+      await phone.page.getByLabel('Summary', { exact: true }).fill('Worked on the kick serve and the toss.');
+      await phone.pressButton('Save record');
+      await phone.client.patch(`/v1/students/${STUDENT_ID}`, { name: LONG_NAME });
+      await createSession(phone.client, { studentId: STUDENT_ID, startsAt: FREE_START });
+      await phone.setConnected(true);
+      await phone.openPath('/sync');
+      await phone.page.getByText(/^Overlaps Max/).waitFor();
+    },
+  },
+  {
     name: 'sync-waiting',
     async prepare(phone) {
-      await editGoalsOffline(phone);
+      await bookSessionOffline(phone);
+      await phone.pressButton(/You're offline/);
+    },
+  },
+  {
+    name: 'sync-waiting-series',
+    phoneOptions: {},
+    async prepare(phone) {
+      await openEditorOffline(phone, (await createStudent(phone.client)).id);
+      await phone.pressButton(/^Repeat/);
+      await phone.page.getByRole('radio', { name: 'Weekly', exact: true }).click();
+      await phone.pressButton('Done');
+      await phone.pressButton(/^Save \d+ sessions/);
       await phone.pressButton(/You're offline/);
     },
   },
