@@ -39,15 +39,19 @@ async function writeDuringFault(client, injectFault) {
       const id = randomUUID();
       const { status } = await client.post('/v1/students', { id, name: 'Mia' });
       statuses.push(status);
-      if (status === 201 && acknowledgedIds.push(id) === 10) await injectFault();
+      if (status !== 201) return;
+      acknowledgedIds.push(id);
+      if (acknowledgedIds.length === 10) await injectFault();
     }),
   );
   if (acknowledgedIds.length < 10) throw new Error(`injectFault needs 10 writes, received ${acknowledgedIds.length}`);
   return { acknowledgedIds, statuses };
 }
 
+/** Retries, because a pull answers 503 on a pooled connection that is still being terminated. */
 async function fetchStudentIds(client) {
-  return (await fetchRows(client, 'students')).map(({ id }) => id);
+  const { students } = await waitUntil(async () => (await client.get('/v1/sync')).body.rows);
+  return students.map(({ id }) => id);
 }
 
 function terminateDatabaseConnections() {
