@@ -43,7 +43,7 @@ const environmentSchema = z.object({
   MAX_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(DEFAULT_MAX_REQUESTS_PER_MINUTE),
 });
 
-export type Environment = z.infer<typeof environmentSchema>;
+type Environment = z.infer<typeof environmentSchema>;
 
 export class ConfigError extends Error {}
 

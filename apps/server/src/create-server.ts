@@ -17,7 +17,7 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
 // Longer than the 60 s idle timeout of common proxies, so the proxy closes an idle connection first.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
-export type RunningServer = {
+type RunningServer = {
   url: string;
   httpServer: http.Server;
   services: Services;

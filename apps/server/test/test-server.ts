@@ -17,7 +17,7 @@ import type { Services } from '../src/services';
 import { FakeClock } from './fake-clock';
 
 export const TEST_PASSWORD = 'correct horse battery';
-export const TEST_JWT_SECRET = 'test-only-secret-0123456789-abcdefghijklmnop';
+const TEST_JWT_SECRET = 'test-only-secret-0123456789-abcdefghijklmnop';
 
 /** Starts a server on a free port, with its own database, media directory and fakes. Jobs run after `startJobs()`. */
 export async function startTestServer<Overrides extends object>(adapterOverrides?: Overrides) {

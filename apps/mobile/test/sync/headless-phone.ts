@@ -1,24 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { createHttpClient } from '../../../server/test/http-client';
-import { TEST_NOW } from '../../../server/test/fake-clock';
-import { forkTestServer } from '../../../server/test/remote/fork-test-server';
 import { waitUntil } from '../../../server/test/wait-until';
 import { AccountManager } from '../../src/account/account-manager';
 import { MUTATION_DEFINITIONS } from '../../src/features/mutation-definitions';
 import { createStudentMutation } from '../../src/features/students/mutations';
 import { createFakeCoreAdapters } from '../adapters/fake-core-adapters';
-
-export function setUpSyncServer() {
-  const server = {
-    createClient: async () => createHttpClient(server.url, await server.call('createAccount')),
-  };
-  beforeAll(async () => {
-    Object.assign(server, await forkTestServer());
-  });
-  beforeEach(() => server.call('setNow', TEST_NOW));
-  afterAll(() => server.close());
-  return server;
-}
 
 /** The app without React: the real account manager and sync engine, signed in as the account of `client`. */
 export async function startHeadlessPhone(client) {

@@ -6,7 +6,7 @@ const PAST_WEEK_COUNT = 8;
 const FUTURE_WEEK_COUNT = 2;
 
 export type DemoCalendar = { now: domain.Instant; today: domain.LocalDate; timeZone: string };
-export type StudentRows = Pick<domain.RowsByTable, 'packages' | 'sessions' | 'payments' | 'sessionRecords'>;
+type StudentRows = Pick<domain.RowsByTable, 'packages' | 'sessions' | 'payments' | 'sessionRecords'>;
 
 /** Builds one student's history, with credit counts that agree with the sessions. */
 export function buildStudentRows(studentId: string, student: DemoStudent, calendar: DemoCalendar): StudentRows {
@@ -62,7 +62,7 @@ function buildSessions(studentId: string, student: DemoStudent, calendar: DemoCa
   const weekOffsets = isNewStudent
     ? [0]
     : Array.from({ length: PAST_WEEK_COUNT + FUTURE_WEEK_COUNT }, (_, index) => index - PAST_WEEK_COUNT);
-  const sessions = student.lessons.flatMap(({ dayOffset, time, ...details }) => {
+  const sessions = student.weeklySessions.flatMap(({ dayOffset, time, ...details }) => {
     const seriesId = isNewStudent ? null : randomUUID();
     return weekOffsets.map((weekOffset): domain.Session => {
       const dayCount = weekOffset * 7 + dayOffset;

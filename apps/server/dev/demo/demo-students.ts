@@ -1,7 +1,7 @@
 import type { CreateStudentInput, LocalTime, StudentStatus } from '@tutor/domain';
 
-/** A weekly session. `dayOffset` counts from today, so the demo's busiest day is always today. */
-export type DemoLesson = { dayOffset: number; time: LocalTime; durationMin: number; type: string; location: string };
+/** `dayOffset` counts from today, so the demo's busiest day is always today. */
+type WeeklySession = { dayOffset: number; time: LocalTime; durationMin: number; type: string; location: string };
 
 export type DemoPackage = {
   name: string;
@@ -15,12 +15,12 @@ export type DemoPackage = {
 export type DemoStudent = {
   profile: Omit<CreateStudentInput, 'id'>;
   status: StudentStatus;
-  lessons: DemoLesson[];
+  weeklySessions: WeeklySession[];
   /** Oldest first. */
   packages: DemoPackage[];
 };
 
-function createLesson(dayOffset: number, time: LocalTime, fields: Partial<DemoLesson> = {}): DemoLesson {
+function buildWeeklySession(dayOffset: number, time: LocalTime, fields: Partial<WeeklySession> = {}): WeeklySession {
   return { dayOffset, time, durationMin: 60, type: 'Private lesson', location: 'Court 2', ...fields };
 }
 
@@ -38,7 +38,7 @@ export const DEMO_STUDENTS: readonly DemoStudent[] = [
       guardianEmail: 'carmen.torres@example.com',
     },
     status: 'active',
-    lessons: [createLesson(0, '14:00'), createLesson(4, '09:00')],
+    weeklySessions: [buildWeeklySession(0, '14:00'), buildWeeklySession(4, '09:00')],
     packages: [
       { ...TEN_PACK, name: 'Autumn 10-pack', startedDaysAgo: 57 },
       { ...TEN_PACK, name: 'Winter 10-pack', paidAmount: 400, startedDaysAgo: 22, validityDays: 70 },
@@ -53,7 +53,7 @@ export const DEMO_STUDENTS: readonly DemoStudent[] = [
       email: 'noah.kim@example.com',
     },
     status: 'active',
-    lessons: [createLesson(0, '09:00'), createLesson(2, '14:00')],
+    weeklySessions: [buildWeeklySession(0, '09:00'), buildWeeklySession(2, '14:00')],
     packages: [{ ...TEN_PACK, name: 'Winter 10-pack', startedDaysAgo: 34 }],
   },
   {
@@ -65,7 +65,7 @@ export const DEMO_STUDENTS: readonly DemoStudent[] = [
       guardianPhone: '+1 646 555 0190',
     },
     status: 'active',
-    lessons: [createLesson(1, '17:00', { location: 'Court 1' }), createLesson(6, '09:00')],
+    weeklySessions: [buildWeeklySession(1, '17:00', { location: 'Court 1' }), buildWeeklySession(6, '09:00')],
     packages: [
       { ...TEN_PACK, name: 'Season 12-pack', totalSessions: 12, price: 640, paidAmount: 640, startedDaysAgo: 16 },
     ],
@@ -78,9 +78,9 @@ export const DEMO_STUDENTS: readonly DemoStudent[] = [
       phone: '+1 917 555 0163',
     },
     status: 'active',
-    lessons: [
-      createLesson(0, '11:00', { durationMin: 45, type: 'Footwork', location: 'Gym' }),
-      createLesson(1, '15:00'),
+    weeklySessions: [
+      buildWeeklySession(0, '11:00', { durationMin: 45, type: 'Footwork', location: 'Gym' }),
+      buildWeeklySession(1, '15:00'),
     ],
     packages: [
       {
@@ -102,9 +102,13 @@ export const DEMO_STUDENTS: readonly DemoStudent[] = [
       email: 'priya.nair@example.com',
     },
     status: 'active',
-    lessons: [
-      createLesson(0, '16:00', { durationMin: 30, type: 'Match review', location: 'https://meet.example.com/priya' }),
-      createLesson(2, '09:00'),
+    weeklySessions: [
+      buildWeeklySession(0, '16:00', {
+        durationMin: 30,
+        type: 'Match review',
+        location: 'https://meet.example.com/priya',
+      }),
+      buildWeeklySession(2, '09:00'),
     ],
     packages: [
       { ...TEN_PACK, name: 'Tournament block', price: 480, paidAmount: 480, startedDaysAgo: 19, validityDays: 25 },
@@ -119,16 +123,16 @@ export const DEMO_STUDENTS: readonly DemoStudent[] = [
       guardianEmail: 'will.bennett@example.com',
     },
     status: 'active',
-    lessons: [
-      createLesson(0, '17:30', { location: 'Court 1' }),
-      createLesson(4, '11:30', { durationMin: 90, location: 'Court 1' }),
+    weeklySessions: [
+      buildWeeklySession(0, '17:30', { location: 'Court 1' }),
+      buildWeeklySession(4, '11:30', { durationMin: 90, location: 'Court 1' }),
     ],
     packages: [{ ...TEN_PACK, name: 'Junior 10-pack', price: 450, paidAmount: 0, startedDaysAgo: 8 }],
   },
   {
     profile: { name: 'Ethan Cole', level: 'Adult · Beginner', phone: '+1 347 555 0175' },
     status: 'active',
-    lessons: [createLesson(2, '17:30'), createLesson(6, '15:00')],
+    weeklySessions: [buildWeeklySession(2, '17:30'), buildWeeklySession(6, '15:00')],
     packages: [
       { name: 'Starter 5-pack', totalSessions: 5, price: 300, paidAmount: 300, startedDaysAgo: 16, validityDays: 45 },
     ],
@@ -136,19 +140,19 @@ export const DEMO_STUDENTS: readonly DemoStudent[] = [
   {
     profile: { name: 'Omar Haddad', email: 'omar.haddad@example.com' },
     status: 'invited',
-    lessons: [createLesson(1, '10:00', { durationMin: 90, type: 'Assessment' })],
+    weeklySessions: [buildWeeklySession(1, '10:00', { durationMin: 90, type: 'Assessment' })],
     packages: [],
   },
   {
     profile: { name: 'Álvaro Díaz', level: 'Adult · 4.0', phone: '+1 212 555 0151' },
     status: 'active',
-    lessons: [createLesson(3, '09:30')],
+    weeklySessions: [buildWeeklySession(3, '09:30')],
     packages: [{ ...TEN_PACK, name: 'Autumn 10-pack', startedDaysAgo: 48, validityDays: 120 }],
   },
   {
     profile: { name: 'Hannah Weiss', level: 'Under 18', notes: 'Moved to Boston.' },
     status: 'archived',
-    lessons: [],
+    weeklySessions: [],
     packages: [{ ...TEN_PACK, name: 'Summer 10-pack', startedDaysAgo: 100, validityDays: 30 }],
   },
 ];

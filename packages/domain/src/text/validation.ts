@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/u;
 const EMAIL_PATTERN = /^[^\s@,;:<>()[\]\\"]+@[^\s@,;:<>()[\]\\".]+(\.[^\s@,;:<>()[\]\\".]+)+$/;
 
-export function countCodePoints(text: string): number {
+function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 

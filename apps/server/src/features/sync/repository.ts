@@ -6,7 +6,7 @@ const PAGE_ROW_COUNT = 1_000;
 
 export type VersionRange = { afterVersion: number; lastVersion: number };
 
-export type ChangedTable = { tableName: TableName | 'deletedRows'; lastVersion: number; rowCount: number };
+type ChangedTable = { tableName: TableName | 'deletedRows'; lastVersion: number; rowCount: number };
 
 /** Returns the tables that have rows in the page after `afterVersion`. `with ties` keeps a version on one page. */
 export async function findPage(
