@@ -20,8 +20,8 @@ export async function fillField(label, text) {
 }
 
 export async function setSwitch(name, value) {
-  const control = await screen.findByRole('switch', { name });
-  await runUserAction(() => fireEvent(control, 'valueChange', value));
+  const control = await screen.findByRole('switch', { name, checked: !value });
+  await runUserAction(() => fireEvent.press(control));
 }
 
 /** Opens the `DateRow` or `TimeRow` with `label` and picks `value`, such as "2027-01-14" or "10:30". */

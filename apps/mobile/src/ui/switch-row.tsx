@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native-paper';
 import type { IconSource } from './icon';
 import { ListRow } from './list-row';
+import { SwitchIndicator } from './switch-indicator';
+import { Touchable } from './touchable';
 
 type SwitchRowProps = {
   title: string;
@@ -12,19 +13,18 @@ type SwitchRowProps = {
   disabled?: boolean;
 };
 
+/** The whole row is the switch, because the platform's switch is smaller than `MIN_TOUCH_SIZE`. */
 export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps): ReactElement {
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          accessible
-          accessibilityLabel={rowProps.title}
-          value={value}
-          disabled={disabled}
-          onValueChange={onChange}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-label={rowProps.title}
+      aria-checked={value}
+      accessibilityHint={rowProps.subtitle}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+    >
+      <ListRow {...rowProps} trailing={<SwitchIndicator value={value} disabled={disabled} />} />
+    </Touchable>
   );
 }
