@@ -1,17 +1,21 @@
-import { formatWeekdayDate, type ScheduleDay, type Session } from '@tutor/domain';
+import { formatWeekdayDate, getSessionInterval, type ScheduleDay, type Session } from '@tutor/domain';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState, type ReactElement } from 'react';
 import { Button, Column } from '../../ui';
-import { useDisplay } from '../../workspace';
+import { useDisplay, useNow } from '../../workspace';
 import { CancelSessionsSheet } from '../sessions/cancel-sessions-sheet';
 
 /** Cancels the scheduled sessions that start on `day`, with one reason. */
 export function CancelDayButton({ day }: { day: ScheduleDay }): ReactElement {
   const { today } = useDisplay();
+  const now = useNow();
   const [sessionsToCancel, setSessionsToCancel] = useState<Session[] | null>(null);
   const scheduledSessions = day.entries
     .filter(({ session, isContinuation }) => session.status === 'scheduled' && !isContinuation)
     .map(({ session }) => session);
+  // When a day is cancelled partway through, its ended sessions have taken place, even if they are not marked yet.
+  const remainingSessions = scheduledSessions.filter((session) => getSessionInterval(session).end > now);
+  const isPartialDay = remainingSessions.length > 0 && remainingSessions.length < scheduledSessions.length;
 
   return (
     <>
@@ -21,8 +25,8 @@ export function CancelDayButton({ day }: { day: ScheduleDay }): ReactElement {
             compact
             variant="text"
             icon={CalendarX}
-            label="Cancel this day"
-            onPress={() => setSessionsToCancel(scheduledSessions)}
+            label={isPartialDay ? 'Cancel rest of day' : 'Cancel this day'}
+            onPress={() => setSessionsToCancel(isPartialDay ? remainingSessions : scheduledSessions)}
           />
         </Column>
       )}

@@ -51,6 +51,24 @@ test('a session in progress is completed with one tap', async () => {
   expect(await screen.findByText('Session completed')).toBeOnTheScreen();
 });
 
+test('cancelling the rest of the day leaves an unmarked session that has ended', async () => {
+  const phone = await app.createPhone();
+  await createSession(phone.client, { startsAt: '2027-01-12T06:00:00.000Z' });
+  await createSession(phone.client, { startsAt: '2027-01-12T10:00:00.000Z' });
+  await phone.launchApp();
+
+  await pressButton('Cancel rest of day');
+  await pressControl('radio', 'Weather');
+  await pressButton('Cancel 1 session');
+
+  await waitFor(async () => {
+    const sessions = await fetchRows(phone.client, 'sessions');
+    expect(sessions.filter(({ status }) => status === 'cancelled')).toMatchObject([
+      { startsAt: '2027-01-12T10:00:00.000Z' },
+    ]);
+  });
+});
+
 test('cancelling the day gives its scheduled sessions one reason and leaves the others', async () => {
   const phone = await app.createPhone();
   await createCompletedSession(phone.client, { startsAt: '2027-01-12T06:00:00.000Z' });
