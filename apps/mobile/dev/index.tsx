@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { createApp } from '../src/create-app';
 import { DARK_COLORS } from '../src/ui';
 import { createBrowserAdapters } from './adapters/browser-adapters';
+import './preview.css';
 
 // Browser tests and screenshots set `preview-api-url`, so one build can serve any test server.
 const apiUrl = localStorage.getItem('preview-api-url') ?? String(process.env.EXPO_PUBLIC_API_URL);

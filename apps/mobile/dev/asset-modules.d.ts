@@ -3,3 +3,6 @@ declare module '*.mp4' {
   const url: string;
   export default url;
 }
+
+/** On the web, Metro adds an imported style sheet to the page. */
+declare module '*.css';
