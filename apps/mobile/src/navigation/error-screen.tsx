@@ -12,7 +12,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
         icon={TriangleAlert}
         tone="error"
         title="Something went wrong"
-        message="Everything you saved is still on this phone."
+        message="Everything you saved is still here."
       />
     </Screen>
   );

@@ -19,14 +19,11 @@ function reportFailure(sceneName, message) {
 }
 
 /**
- * A scene is `{ name, phoneOptions?, isPopulated?, prepare(phone) }`. Its account has the demo data unless
- * `phoneOptions` is given. A populated scene is captured in both themes, at both sizes, and with large text.
+ * A scene is `{ name, phoneOptions?, isPopulated?, isErrorExpected?, prepare(phone) }`. Its account has the demo data
+ * unless `phoneOptions` is given. A populated scene is captured in both themes, at both sizes, and with large text.
  */
-export async function captureScene(
-  preview,
-  directory,
-  { name, phoneOptions = { hasDemoData: true }, isPopulated, prepare },
-) {
+export async function captureScene(preview, directory, scene) {
+  const { name, phoneOptions = { hasDemoData: true }, isPopulated, isErrorExpected, prepare } = scene;
   const phone = await preview.createPhone(phoneOptions);
   const { page } = phone;
   const imagePaths = [];
@@ -47,6 +44,8 @@ export async function captureScene(
     const violations = size === LARGE_PHONE ? await findAccessibilityViolations(page) : [];
     for (const violation of violations) reportFailure(`${name}${suffix}`, violation);
   }
+  const hasError = await page.getByRole('heading', { name: 'Something went wrong' }).isVisible();
+  if (hasError && !isErrorExpected) reportFailure(name, 'The error boundary is displayed');
   await phone.context.close();
   return imagePaths;
 }

@@ -152,5 +152,9 @@ export const scenes = [
     },
   },
   { name: 'page-not-found', phoneOptions: {}, prepare: (phone) => phone.openPath('/unknown/page') },
-  { name: 'unexpected-error', prepare: (phone) => openWithPull(phone, answerWithoutStudents, 'Something went wrong') },
+  {
+    name: 'unexpected-error',
+    isErrorExpected: true,
+    prepare: (phone) => openWithPull(phone, answerWithoutStudents, 'Something went wrong'),
+  },
 ];
