@@ -91,7 +91,7 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
   header: { paddingBottom: SPACING.md },
   sectionTitle: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   laterSectionTitle: { paddingTop: SPACING.lg },

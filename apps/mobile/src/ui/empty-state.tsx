@@ -26,7 +26,9 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyStateP
           {message}
         </Text>
       </Column>
-      <Column gap="sm">{children}</Column>
+      <Column gap="sm" style={styles.actions}>
+        {children}
+      </Column>
     </Column>
   );
 }
@@ -34,4 +36,5 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyStateP
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xxl + SPACING.lg },
   text: { maxWidth: 300 },
+  actions: { minWidth: 176 },
 });

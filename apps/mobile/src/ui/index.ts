@@ -16,6 +16,7 @@ export * from './icon';
 export * from './icon-button';
 export * from './layout';
 export * from './list-row';
+export * from './no-matches-state';
 export * from './not-found-screen';
 export * from './overlay-context';
 export * from './permission-denied-state';

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconSource } from './icon';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 import { SPACING, type ColorName } from './theme';
 import { Touchable } from './touchable';
@@ -47,10 +47,12 @@ export function ValueRow({ label, value, icon, onPress }: ValueRowProps): ReactE
   return (
     <RowContainer onPress={onPress} accessibilityLabel={`${label}, ${value}`}>
       {icon && <Icon icon={icon} />}
-      <Text style={styles.label}>{label}</Text>
-      <Text variant="bodyStrong" align="right" numberOfLines={2} style={styles.value}>
-        {value}
-      </Text>
+      <Row grow wrap gap="none" justify="space-between">
+        <Text style={styles.label}>{label}</Text>
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      </Row>
       {onPress && <Icon icon={ChevronRight} size={18} />}
     </RowContainer>
   );
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
   },
-  label: { maxWidth: '50%' },
-  value: { flex: 1 },
+  label: { maxWidth: '100%', paddingRight: SPACING.md },
+  // A value that does not fit beside its label takes the full width below it.
+  value: { maxWidth: '100%' },
 });

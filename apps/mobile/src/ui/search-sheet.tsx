@@ -1,12 +1,11 @@
 import { matchesName } from '@tutor/domain';
 import Check from 'lucide-react-native/icons/check';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardList } from './card-list';
-import { EmptyState } from './empty-state';
 import { Icon } from './icon';
 import { ListRow } from './list-row';
+import { NoMatchesState } from './no-matches-state';
 import { SearchField } from './search-field';
 import { Sheet } from './sheet';
 import { SPACING } from './theme';
@@ -45,9 +44,7 @@ export function SearchSheet(props: SearchSheetProps): ReactElement {
 function SearchableOptions(props: SearchSheetProps): ReactElement {
   const { searchLabel, options, selectedValue, listHeader, emptyState, onSelect, onClose } = props;
   const [query, setQuery] = useState('');
-  const noMatchesState = (
-    <EmptyState icon={SearchX} tone="neutral" title="No matches" message="Try another spelling." />
-  );
+  const noMatchesState = <NoMatchesState title="No matches" message="Try another spelling." />;
   return (
     <>
       <View style={styles.search}>

@@ -20,7 +20,7 @@ test('a reminder does not contain the meeting link', () => {
 
 test.each([
   ['at 08:59 local time, 7 days before', {}, '2027-03-24T12:59:00.000Z', undefined],
-  ['at 09:00 local time, 7 days before', {}, '2027-03-24T13:00:00.000Z', "Mia Torres's package expires Mar 31"],
+  ['at 09:00 local time, 7 days before', {}, '2027-03-24T13:00:00.000Z', "Mia Torres's package expires Mar\u00a031"],
   ['once exhausted', { usedSessions: 10 }, '2027-03-24T13:00:00.000Z', undefined],
   ['when created in its last week', { createdAt: '2027-03-26T12:00:00.000Z' }, '2027-03-26T14:00:00.000Z', undefined],
   ['after expiry', {}, '2027-04-01T13:00:00.000Z', undefined],

@@ -43,7 +43,7 @@ export function getDueExpiryNotice(
   if (now < dueAt || createdAt >= dueAt || getPackageStatus(sessionPackage, today) !== 'active') return null;
   return {
     kind: 'package_expiring',
-    title: `${studentName}'s package expires ${formatMonthDay(expiresOn, today)}`,
+    title: `${studentName}'s package expires ${formatMonthDay(expiresOn, today).replace(' ', '\u00a0')}`,
     body: `${name} · ${getRemainingCredits(sessionPackage)} unused`,
     targetType: 'package',
     targetId: id,

@@ -11,7 +11,7 @@ beforeEach(async () => {
   await phone.launchApp('/more');
 });
 
-test.each(['Availability', 'Notifications', 'Packages', 'Calendar feed', 'Export', 'Sync'])(
+test.each(['Availability', 'Notifications', 'Packages', 'Calendar feed', 'Export', 'Sync status'])(
   'opens %s',
   async (title) => {
     const titlePattern = new RegExp(`^${title}`);

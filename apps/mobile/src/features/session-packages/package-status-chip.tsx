@@ -7,7 +7,7 @@ const STATUS_TONES: Record<PackageStatus, Tone> = {
   active: 'primary',
   exhausted: 'neutral',
   expired: 'neutral',
-  cancelled: 'error',
+  cancelled: 'warning',
 };
 
 export function PackageStatusChip({ sessionPackage }: { sessionPackage: SessionPackage }): ReactElement {

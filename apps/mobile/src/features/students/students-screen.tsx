@@ -2,7 +2,6 @@ import { matchesName, type Student } from '@tutor/domain';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Import from 'lucide-react-native/icons/import';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement } from 'react';
 import {
@@ -13,6 +12,7 @@ import {
   EmptyState,
   FloatingButton,
   IconButton,
+  NoMatchesState,
   Row,
   Screen,
   SearchField,
@@ -96,7 +96,7 @@ function StudentsEmptyState({ filter, hasQuery, onAddStudent }: StudentsEmptySta
   if (hasQuery) {
     const otherFilterLabel = filter === 'active' ? 'Archived' : 'Active';
     const message = `Try another spelling, or look under ${otherFilterLabel}.`;
-    return <EmptyState icon={SearchX} tone="neutral" title="No matching students" message={message} />;
+    return <NoMatchesState title="No matching students" message={message} />;
   }
   if (filter === 'archived') {
     const message = 'Students you archive keep their history and appear here.';

@@ -39,7 +39,7 @@ export function SyncStatusScreen(): ReactElement {
   ];
 
   return (
-    <Screen scrollable={false} header={<ScreenHeader title="Sync" />}>
+    <Screen scrollable={false} header={<ScreenHeader title="Sync status" />}>
       <CardList
         {...pullToRefresh}
         appearance="cards"

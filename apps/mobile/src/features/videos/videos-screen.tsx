@@ -1,4 +1,3 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import VideoIcon from 'lucide-react-native/icons/video';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import {
   Column,
   EmptyState,
   FloatingButton,
+  NoMatchesState,
   Row,
   Screen,
   SearchField,
@@ -66,7 +66,7 @@ export function VideosScreen(): ReactElement {
 function VideosEmptyState({ hasVideos }: { hasVideos: boolean }): ReactElement {
   if (hasVideos) {
     const message = 'Try another spelling of the name.';
-    return <EmptyState icon={SearchX} tone="neutral" title="No matching videos" message={message} />;
+    return <NoMatchesState title="No matching videos" message={message} />;
   }
   return (
     <EmptyState
