@@ -101,6 +101,23 @@ test('a day chosen in the week strip is still shown after returning from a sessi
   expect(await waitForVisibleBox(/^Mia Torres, 10/)).toEqual(expectedBox);
 });
 
+test('the second of two days chosen in quick succession is shown', async () => {
+  await createSession(phone.client, { startsAt: '2027-01-13T16:00:00.000Z' });
+  await createSession(phone.client, { startsAt: '2027-01-14T15:00:00.000Z' });
+  await phone.openPath('/');
+
+  // Both clicks are in one task, so no layout event occurs between them.
+  await phone.page.evaluate(async () => {
+    document.querySelector('[aria-label^="Friday, January 15"]').click();
+    await Promise.resolve();
+    document.querySelector('[aria-label^="Thursday, January 14"]').click();
+  });
+
+  await waitForMountedButton(/^Mia Torres, 11/);
+  await waitForVisibleBox(/^Mia Torres, 10/);
+  expect(await readTitle()).toBe('Go to date, Thursday, Jan 14');
+});
+
 test.each(['2027-01-13', '2027-03-01'])('saving a session on %s scrolls to its page', async (date) => {
   await createStudent(phone.client);
   await phone.openPath('/');

@@ -35,16 +35,13 @@ export function DatePager({ style, marginLeft = 0, onDateChange, ...props }: Dat
   const [pageSize, setPageSize] = useState<PageSize>({ width: useWindowDimensions().width - marginLeft });
   const [anchor, setAnchor] = useState({ date, jumpCount: 0 });
   const [scrolledDate, setScrolledDate] = useState(date);
-  const countPagesFrom = (otherDate: LocalDate): number => Math.abs(countDaysBetween(otherDate, date)) / daysPerPage;
-  // The distance is a fraction after the device's first weekday changes.
-  const anchorDistance = countPagesFrom(anchor.date);
-  const isInList = Number.isInteger(anchorDistance) && anchorDistance < PAGE_RADIUS;
+  const isAtListEnd = Math.abs(countDaysBetween(anchor.date, date)) / daysPerPage >= PAGE_RADIUS;
 
-  // A distant page is not mounted and cannot be scrolled to, so a jump starts a new list around it.
-  if (!isInList || countPagesFrom(scrolledDate) > 1) {
+  // A date that does not come from a swipe starts a new list, because scrolling to it can race the initial scroll.
+  if (date !== scrolledDate || isAtListEnd) {
     setAnchor({ date, jumpCount: anchor.jumpCount + 1 });
+    setScrolledDate(date);
   }
-  if (date !== scrolledDate) setScrolledDate(date);
 
   function handleSwipe(swipedDate: LocalDate): void {
     setScrolledDate(swipedDate);
@@ -75,13 +72,6 @@ function PageList({ date, daysPerPage, onDateChange, renderPage, anchorDate, pag
   const pageIndex = PAGE_RADIUS + countDaysBetween(anchorDate, date) / daysPerPage;
   const [initialIndex] = useState(pageIndex);
   const visibleIndexRef = useRef(pageIndex);
-  const listRef = useRef<FlatList<number>>(null);
-
-  useEffect(() => {
-    if (pageIndex === visibleIndexRef.current) return;
-    visibleIndexRef.current = pageIndex;
-    listRef.current?.scrollToIndex({ index: pageIndex, animated: false });
-  }, [pageIndex]);
 
   // `FlatList` requires the same viewability callback for its whole life.
   const onDateChangeRef = useRef(onDateChange);
@@ -99,7 +89,6 @@ function PageList({ date, daysPerPage, onDateChange, renderPage, anchorDate, pag
 
   return (
     <FlatList
-      ref={listRef}
       horizontal
       pagingEnabled
       showsHorizontalScrollIndicator={false}
