@@ -10,6 +10,8 @@ import { finishUpload } from './upload-lifecycle';
 
 /** A phone that loses its signal leaves the socket open, and its request would keep the upload lock. */
 const SOCKET_IDLE_TIMEOUT_MS = 30_000;
+/** A client sends a second request only after abandoning the first, so the first has nothing more to receive. */
+const LOCK_DRAIN_TIMEOUT_MS = 100;
 
 type TusError = { status_code: number; body: string };
 
@@ -23,6 +25,7 @@ export async function handleTusRequest(ctx: Context, services: Services, referen
     path: ctx.path,
     datastore: await createFileStore(services.config.mediaDirectory, video),
     locker: services.uploadLocker,
+    lockDrainTimeout: LOCK_DRAIN_TIMEOUT_MS,
     allowedOrigins: () => false,
     getFileIdFromRequest: () => video.storageKey,
     async onUploadFinish() {
