@@ -35,7 +35,8 @@ module.exports = {
   testTimeout: 240_000,
   // More than four test servers can exceed PostgreSQL's default limit of 100 connections.
   maxWorkers: Math.min(os.availableParallelism(), 4),
-  workerIdleMemoryLimit: '1500MB',
+  // jest reports a leak when a worker takes over 500 ms to exit, which freeing a larger heap can.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     { ...nodeProject, displayName: 'domain', rootDir: 'packages/domain' },
     {
